@@ -9,3 +9,8 @@ import type { PlainDate } from "./scalars";
 export function plainDateAt(epochMs: number, zone: string): PlainDate {
   return moment.tz(epochMs, zone).format("YYYY-MM-DD");
 }
+
+/** The date and time on the wall in `zone`, as `YYYY-MM-DDTHH:mm:ss`. */
+export function wallClockAt(epochMs: number, zone: string): string {
+  return moment.tz(epochMs, zone).format("YYYY-MM-DDTHH:mm:ss");
+}

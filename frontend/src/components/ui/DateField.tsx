@@ -1,0 +1,81 @@
+import type { PlainDate } from "@date-record/core/scalars";
+import { plainDateAt } from "@date-record/core/time";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { getCalendars } from "expo-localization";
+import { useState, type ReactElement } from "react";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
+
+import { colors } from "@/theme/tokens";
+import { formatDate } from "@/utils/format";
+
+import type { DateFieldProps } from "./dateFieldProps";
+import { FieldFrame, fieldStyles } from "./FieldFrame";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Press } from "./Press";
+import { Txt } from "./Txt";
+
+// The picker deals in instants. Running it in UTC keeps the device's zone out of a plain date.
+const PICKER_ZONE = "UTC";
+const noonOf = (date: PlainDate): Date => new Date(`${date}T12:00:00Z`);
+
+export function DateField({
+  label,
+  value,
+  onChange,
+  optional,
+  latest,
+  hint,
+  error,
+}: DateFieldProps): ReactElement {
+  const [unfolded, setUnfolded] = useState(false);
+  const shown = value ? formatDate(value) : "Choose a date";
+
+  const pickerAt = (date: PlainDate) => ({
+    value: noonOf(date),
+    maximumDate: latest ? noonOf(latest) : undefined,
+    timeZoneName: PICKER_ZONE,
+    onValueChange: (_event: unknown, picked: Date) =>
+      onChange(plainDateAt(picked.getTime(), PICKER_ZONE)),
+  });
+
+  function choose(): void {
+    Keyboard.dismiss();
+    const start = value ?? plainDateAt(Date.now(), getCalendars()[0].timeZone ?? PICKER_ZONE);
+    if (Platform.OS === "android")
+      return DateTimePickerAndroid.open({ ...pickerAt(start), mode: "date" });
+    // iOS reports no tap on the day that is already highlighted, so that day counts as chosen.
+    if (!value) onChange(start);
+    setUnfolded(!value || !unfolded);
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View style={fieldStyles.row}>
+        <Press
+          aria-label={`${label}: ${shown}`}
+          onPress={choose}
+          style={[
+            fieldStyles.box,
+            fieldStyles.row,
+            styles.grow,
+            Boolean(error) && fieldStyles.invalid,
+          ]}
+        >
+          <Txt tone={value ? "main" : "faint"} style={styles.grow}>
+            {shown}
+          </Txt>
+          <Icon name="calendar" size={20} color={colors.text.secondary} />
+        </Press>
+        {optional && value ? (
+          <IconButton icon="close" label="Clear the date" onPress={() => onChange(null)} />
+        ) : null}
+      </View>
+      {unfolded && value ? (
+        <DateTimePicker {...pickerAt(value)} mode="date" display="spinner" themeVariant="dark" />
+      ) : null}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,0 +1,37 @@
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from "react-native-reanimated";
+
+import { motion, space } from "@/theme/tokens";
+
+type Props = {
+  children: ReactNode;
+  /** Place among its siblings; each arrives a little after the one before. */
+  order?: number;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Later siblings arrive together, so the end of a long list never waits. */
+const LAST_STAGGERED = 6;
+
+export function Entrance({ children, order = 0, style }: Props): ReactElement {
+  const arrived = useSharedValue(useReducedMotion() ? 1 : 0);
+
+  useEffect(() => {
+    const delay = Math.min(order, LAST_STAGGERED) * motion.staggerMs;
+    arrived.set(withDelay(delay, withTiming(1, { duration: motion.entranceMs })));
+  }, [arrived, order]);
+
+  const arriving = useAnimatedStyle(() => ({
+    opacity: arrived.get(),
+    transform: [{ translateY: (1 - arrived.get()) * space.md }],
+  }));
+
+  return <Animated.View style={[style, arriving]}>{children}</Animated.View>;
+}

@@ -1,0 +1,9 @@
+import { AccessibilityInfo } from "react-native";
+import { showMessage } from "react-native-flash-message";
+
+const TOAST_MS = 3500;
+
+export function showToast(message: string): void {
+  showMessage({ message, duration: TOAST_MS });
+  AccessibilityInfo.announceForAccessibility(message);
+}
