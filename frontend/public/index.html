@@ -24,6 +24,10 @@
         outline: 2px solid CanvasText;
         outline-offset: 2px;
       }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-offset: -1px;
+      }
     </style>
   </head>
   <body>

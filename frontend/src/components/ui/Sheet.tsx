@@ -1,19 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { useEffect, type ReactElement, type ReactNode } from "react";
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radius, space } from "@/theme/tokens";
 
 import { Button } from "./Button";
+import { SheetLayer } from "./SheetLayer";
 import { Txt } from "./Txt";
 
 type Props = {
@@ -26,20 +20,6 @@ type Props = {
   children: ReactNode;
 };
 
-/** Android's back button, or Escape in a browser. Returns the way to stop listening. */
-function onDismissKey(dismiss: () => void): () => void {
-  if (Platform.OS === "web") {
-    const listener = ({ key }: KeyboardEvent): unknown => key === "Escape" && dismiss();
-    document.addEventListener("keyup", listener);
-    return () => document.removeEventListener("keyup", listener);
-  }
-  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-    dismiss();
-    return true;
-  });
-  return () => subscription.remove();
-}
-
 export function Sheet({
   open,
   title,
@@ -48,50 +28,39 @@ export function Sheet({
   children,
 }: Props): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets();
-  useEffect(() => (open ? onDismissKey(onClose) : undefined), [open, onClose]);
   if (!open) return null;
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      >
-        <View style={styles.fill}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <BottomSheet
-            enablePanDownToClose
-            onClose={onClose}
-            topInset={top + space.xxl}
-            // By default the sheet is one "adjustable" element, which hides the controls in it.
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backgroundComponent={null}
-            handleComponent={Grip}
-            style={styles.sheet}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
-                <View style={styles.head}>
-                  <View style={styles.side}>
-                    <Button kind="link" label={closeLabel} onPress={onClose} />
-                  </View>
-                  <Txt variant="strong" heading={2} centered style={styles.title}>
-                    {title}
-                  </Txt>
-                  <View style={styles.side} />
+      <SheetLayer label={title} onDismiss={onClose}>
+        <BottomSheet
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={top + space.xxl}
+          // By default the sheet is one "adjustable" element, which hides the controls in it.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={Grip}
+          style={styles.sheet}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
+              <View style={styles.head}>
+                <View style={styles.side}>
+                  <Button kind="link" label={closeLabel} onPress={onClose} />
                 </View>
-                {children}
+                <Txt variant="strong" heading={2} centered style={styles.title}>
+                  {title}
+                </Txt>
+                <View style={styles.side} />
               </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </View>
-      </KeyboardAvoidingView>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetLayer>
     </Portal>
   );
 }
@@ -101,8 +70,6 @@ function Grip(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  scrim: { backgroundColor: colors.surface.scrim },
   sheet: {
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
