@@ -1,5 +1,13 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { BackHandler, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from "react-native";
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from "react-native";
 
 import { colors, size } from "@/theme/tokens";
 
@@ -18,10 +26,11 @@ export function SheetLayer({ label, onDismiss, children }: Props): ReactElement 
 
   const content = (
     <View style={styles.column}>
-      {/* Not a Pressable, which would take the keyboard's first focus. */}
-      <View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onDismiss}
+      {/* Takes a browser's first focus. On a control still sliding in, that would scroll the sheet. */}
+      <Pressable
+        role="button"
+        aria-label="Dismiss"
+        onPress={onDismiss}
         style={StyleSheet.absoluteFill}
       />
       {children}
