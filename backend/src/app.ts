@@ -1,0 +1,72 @@
+import compress from "@fastify/compress";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import websocket from "@fastify/websocket";
+import Fastify, { type FastifyInstance } from "fastify";
+import type { z } from "zod";
+
+import { accountRoutes, signInRoutes } from "./accounts/routes";
+import { requireSession } from "./http/auth";
+import { answerError } from "./http/errors";
+import { loggerOptions } from "./http/logging";
+import { parseOrRefuse } from "./http/refusal";
+import { serveWebApp } from "./http/webApp";
+import { liveRoutes } from "./live/routes";
+import { noteRoutes } from "./notes/routes";
+import { pairingRoutes } from "./pairing/routes";
+import type { Services } from "./services";
+import { syncRoutes } from "./sync/routes";
+
+const DEFAULT_BODY_BYTES = 64 * 1024;
+const LIVE_MESSAGE_BYTES = 1024;
+/** Shorter replies fit one packet anyway. */
+const COMPRESS_FROM_BYTES = 1400;
+
+const CONTENT_POLICY = {
+  "img-src": ["'self'", "blob:", "data:"],
+  "connect-src": ["'self'", "blob:", "data:"],
+  "style-src": ["'self'", "'unsafe-inline'"],
+  "font-src": ["'self'", "data:"],
+  // It would break the app on a plain-HTTP address.
+  "upgrade-insecure-requests": null,
+};
+
+export async function buildApp(services: Services): Promise<FastifyInstance> {
+  const { config, db } = services;
+  const app = Fastify({
+    logger: loggerOptions(config),
+    bodyLimit: DEFAULT_BODY_BYTES,
+    trustProxy: config.trustProxy ?? false,
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    try {
+      return { value: parseOrRefuse(schema, input) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  });
+  app.decorateRequest("session");
+  app.addHook("preSerialization", (_request, reply, payload: object, done) => {
+    reply.header("cache-control", "no-store");
+    done(null, { ...payload, serverTime: new Date().toISOString() });
+  });
+
+  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  await app.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
+  await app.register(rateLimit, { global: false });
+  await app.register(websocket, { options: { maxPayload: LIVE_MESSAGE_BYTES } });
+
+  await app.register(signInRoutes, services);
+  await app.register(liveRoutes, services);
+  await app.register(async (signedIn) => {
+    signedIn.addHook("onRequest", requireSession(db));
+    await signedIn.register(accountRoutes, services);
+    await signedIn.register(pairingRoutes, services);
+    await signedIn.register(syncRoutes, services);
+    await signedIn.register(noteRoutes, services);
+  });
+  await serveWebApp(app, config.webDir);
+  return app;
+}

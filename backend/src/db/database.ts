@@ -1,0 +1,32 @@
+import type { Kysely } from "kysely";
+
+import type { Schema } from "./schema";
+
+export type Sql = Kysely<Schema>;
+export type Dialect = "sqlite" | "postgres";
+
+/** News for a user's live connections. `missed` means that any other signal may have been lost. */
+export type Signal = { kind: "changed" | "revoked"; userId: string } | { kind: "missed" };
+export type SignalListener = (signal: Signal) => void;
+
+export interface Transaction {
+  readonly dialect: Dialect;
+  readonly sql: Sql;
+  /** Sent to every server's listeners if the transaction commits. */
+  readonly signals: Signal[];
+  /** Set when something private was deleted, so that SQLite also empties its write-ahead log. */
+  erasedContent: boolean;
+}
+
+export interface Database {
+  readonly dialect: Dialect;
+  /** Sees only what is committed. Never use it inside `write`: it would wait for that commit. */
+  readonly read: Sql;
+  /**
+   * Runs `work` atomically and resolves once it is durable. On SQLite every other query waits
+   * meanwhile, so slow steps such as hashing or decoding belong outside.
+   */
+  write<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  listen(listener: SignalListener): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,150 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
+import BetterSqlite from "better-sqlite3";
+import { Kysely } from "kysely";
+
+import type { Database, SignalListener, Sql, Transaction } from "./database";
+import { migrate } from "./migrate";
+import { cachingRunner, sqliteDialect, type RunQuery } from "./sqliteDialect";
+
+const BUSY_TIMEOUT_MS = 10_000;
+const OTHER_PROCESS_POLL_MS = 500;
+
+interface Job {
+  work(tx: Transaction): Promise<unknown>;
+  resolve(value: unknown): void;
+  reject(error: unknown): void;
+}
+
+/** One connection. The writes of one event-loop turn share a commit, and so one disk flush. */
+class SqliteDatabase implements Database {
+  readonly dialect = "sqlite";
+  readonly read: Sql;
+  private readonly writer: Sql;
+  private readonly run: RunQuery;
+  private readonly listeners: SignalListener[] = [];
+  private waiting: Job[] = [];
+  private openBatch: Promise<void> | null = null;
+  private draining: Promise<void> | null = null;
+  private poll?: NodeJS.Timeout;
+
+  constructor(private readonly handle: BetterSqlite.Database) {
+    this.run = cachingRunner(handle);
+    this.writer = new Kysely({ dialect: sqliteDialect(async (query) => this.run(query)) });
+    this.read = new Kysely({
+      dialect: sqliteDialect(async (query) => {
+        while (this.openBatch) await this.openBatch;
+        return this.run(query);
+      }),
+    });
+  }
+
+  write<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    return new Promise<T>((resolve, reject) => {
+      this.waiting.push({ work, resolve, reject });
+      this.draining ??= this.drain();
+    });
+  }
+
+  async listen(listener: SignalListener): Promise<void> {
+    this.listeners.push(listener);
+    // SQLite carries no messages between processes, but it does tell when another has written.
+    const dataVersion = (): unknown => this.handle.pragma("data_version", { simple: true });
+    let seen = dataVersion();
+    this.poll ??= setInterval(() => {
+      try {
+        const version = dataVersion();
+        if (version !== seen) this.listeners.forEach((tell) => tell({ kind: "missed" }));
+        seen = version;
+      } catch {
+        // Requests report an unreadable database; the next poll catches up.
+      }
+    }, OTHER_PROCESS_POLL_MS).unref();
+  }
+
+  async close(): Promise<void> {
+    clearInterval(this.poll);
+    await this.draining;
+    this.handle.close();
+  }
+
+  private async drain(): Promise<void> {
+    while (this.waiting.length > 0) {
+      await nextTurn();
+      const jobs = this.waiting;
+      this.waiting = [];
+      this.openBatch = this.commitTogether(jobs);
+      await this.openBatch;
+      this.openBatch = null;
+    }
+    this.draining = null;
+  }
+
+  private async commitTogether(jobs: Job[]): Promise<void> {
+    const kept: Transaction[] = [];
+    const replies: (() => void)[] = [];
+    try {
+      this.exec("begin immediate");
+      for (const job of jobs) {
+        const tx: Transaction = {
+          dialect: this.dialect,
+          sql: this.writer,
+          signals: [],
+          erasedContent: false,
+        };
+        this.exec("savepoint job");
+        try {
+          const value = await job.work(tx);
+          kept.push(tx);
+          replies.push(() => job.resolve(value));
+        } catch (error) {
+          // A full or failing disk makes SQLite abandon the whole transaction by itself.
+          if (!this.handle.inTransaction) throw error;
+          this.exec("rollback to job");
+          replies.push(() => job.reject(error));
+        }
+        this.exec("release job");
+      }
+      this.exec("commit");
+    } catch (error) {
+      if (this.handle.inTransaction) this.exec("rollback");
+      for (const job of jobs) job.reject(error);
+      return;
+    }
+    if (kept.some((tx) => tx.erasedContent)) this.emptyLog();
+    for (const reply of replies) reply();
+    for (const signal of kept.flatMap((tx) => tx.signals)) {
+      for (const tell of this.listeners) tell(signal);
+    }
+  }
+
+  /** The log keeps old copies of pages, deleted text included, until it is cut. */
+  private emptyLog(): void {
+    // A backup in progress blocks this. It is not worth waiting for: later writes reuse the log.
+    this.handle.pragma("busy_timeout = 0");
+    try {
+      this.handle.pragma("wal_checkpoint(truncate)");
+    } catch {
+      // The commit stands even where the disk has no room to fold the log in.
+    }
+    this.handle.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  }
+
+  private exec(sql: string): void {
+    this.run({ sql, parameters: [] });
+  }
+}
+
+export async function openSqlite(file: string): Promise<Database> {
+  const handle = new BetterSqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  handle.pragma("journal_mode = wal");
+  // In WAL mode the default does not flush on commit.
+  handle.pragma("synchronous = full");
+  handle.pragma("secure_delete = on");
+  handle.pragma("foreign_keys = on");
+  // Savepoint journals would otherwise spill private text into temporary files.
+  handle.pragma("temp_store = memory");
+  const db = new SqliteDatabase(handle);
+  await db.write((tx) => migrate(tx.sql));
+  return db;
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from "node:crypto";
+import { rm } from "node:fs/promises";
+import path from "node:path";
+
+import type { Database, Transaction } from "../db/database";
+
+export const PHOTO_VARIANTS = ["original", "full", "thumb"] as const;
+export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
+
+/**
+ * Forgets a photo's files, or with a null id all of a couple's, in the transaction that deletes
+ * them. `PhotoFolder.erasePending` erases them after the commit, or after a crash at the next start.
+ */
+export async function discardPhotoFiles(
+  tx: Transaction,
+  coupleId: string,
+  photoId: string | null,
+): Promise<void> {
+  await tx.sql
+    .deleteFrom("photo_files")
+    .where("couple_id", "=", coupleId)
+    .$if(photoId !== null, (query) => query.where("id", "=", photoId))
+    .execute();
+  await tx.sql
+    .insertInto("pending_erasures")
+    .values({ id: randomUUID(), couple_id: coupleId, photo_id: photoId })
+    .execute();
+}
+
+/** Photos lie at `DATA_DIR/photos/<coupleId>/<photoId>.<variant>`. */
+export class PhotoFolder {
+  readonly root: string;
+
+  constructor(
+    dataDir: string,
+    private readonly db: Database,
+    private readonly reportFailure: (error: unknown) => void,
+  ) {
+    this.root = path.join(dataDir, "photos");
+  }
+
+  coupleDir(coupleId: string): string {
+    return path.join(this.root, coupleId);
+  }
+
+  pathOf(coupleId: string, photoId: string, variant: PhotoVariant): string {
+    return path.join(this.coupleDir(coupleId), `${photoId}.${variant}`);
+  }
+
+  /** Never fails: the deletion has committed, and what is left is tried again at the next purge. */
+  async erasePending(): Promise<void> {
+    try {
+      const pending = await this.db.read.selectFrom("pending_erasures").selectAll().execute();
+      const erased: string[] = [];
+      for (const { id, couple_id: coupleId, photo_id: photoId } of pending) {
+        await this.erase(coupleId, photoId).then(() => erased.push(id), this.reportFailure);
+      }
+      if (erased.length === 0) return;
+      await this.db.write(async (tx) => {
+        for (const id of erased) {
+          await tx.sql.deleteFrom("pending_erasures").where("id", "=", id).execute();
+        }
+      });
+    } catch (error) {
+      this.reportFailure(error);
+    }
+  }
+
+  private async erase(coupleId: string, photoId: string | null): Promise<void> {
+    const targets = photoId
+      ? PHOTO_VARIANTS.map((variant) => this.pathOf(coupleId, photoId, variant))
+      : [this.coupleDir(coupleId)];
+    await Promise.all(targets.map((target) => rm(target, { recursive: true, force: true })));
+  }
+}
