@@ -1,10 +1,10 @@
 import type { PlainDate } from "@date-record/core/scalars";
 import { plainDateAt } from "@date-record/core/time";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { getCalendars } from "expo-localization";
 import { useState, type ReactElement } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
+import { today } from "@/services/timeZone";
 import { colors } from "@/theme/tokens";
 import { formatDate } from "@/utils/format";
 
@@ -41,7 +41,7 @@ export function DateField({
 
   function choose(): void {
     Keyboard.dismiss();
-    const start = value ?? plainDateAt(Date.now(), getCalendars()[0].timeZone ?? PICKER_ZONE);
+    const start = value ?? today();
     if (Platform.OS === "android")
       return DateTimePickerAndroid.open({ ...pickerAt(start), mode: "date" });
     // iOS reports no tap on the day that is already highlighted, so that day counts as chosen.

@@ -79,7 +79,8 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: 36,
     height: 4,
-    margin: space.sm,
+    // Makes the 24 that the library allows for a handle.
+    margin: 10,
     borderRadius: radius.pill,
     backgroundColor: colors.line.outline,
   },

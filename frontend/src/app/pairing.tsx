@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+
+import { SignOutButton } from "@/components/account/SignOutButton";
+import { InvitationCard } from "@/components/pairing/InvitationCard";
+import { JoinCard } from "@/components/pairing/JoinCard";
+import { ProfileCard } from "@/components/pairing/ProfileCard";
+import { Masthead } from "@/components/shell/Masthead";
+import { Entrance } from "@/components/ui/Entrance";
+import { PersonDot } from "@/components/ui/PersonDot";
+import { Screen } from "@/components/ui/Screen";
+import { Txt } from "@/components/ui/Txt";
+import { useJournalState } from "@/hooks/useJournal";
+import { usePairing } from "@/hooks/usePairing";
+import { selectMe } from "@/store/view/people";
+
+const DOT = 40;
+
+export default function PairingRoute(): ReactElement {
+  const pairing = usePairing();
+  const me = useJournalState(selectMe);
+  const profile = { nickname: me?.nickname, ...pairing.profile };
+
+  return (
+    <Screen pageTitle="Pairing">
+      <Masthead
+        title="Find each other"
+        message="Send your code, or enter theirs."
+        from={<PersonDot who="me" name={profile.nickname} size={DOT} />}
+        to={<PersonDot who="partner" name="?" size={DOT} />}
+      />
+      <Entrance order={1}>
+        <ProfileCard profile={profile} onChange={pairing.changeProfile} />
+      </Entrance>
+      <Entrance order={2}>
+        <InvitationCard
+          invitation={pairing.invitation}
+          problem={pairing.problem}
+          onRetry={pairing.retry}
+        />
+      </Entrance>
+      <Txt variant="eyebrow" tone="faint" centered>
+        or
+      </Txt>
+      <Entrance order={3}>
+        <JoinCard onJoin={pairing.join} />
+      </Entrance>
+      <SignOutButton kind="link" />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AccountForm } from "@/components/account/AccountForm";
+import { AccountScreen } from "@/components/account/AccountScreen";
+import { Button } from "@/components/ui/Button";
+
+export default function SignUpRoute(): ReactElement {
+  return (
+    <AccountScreen
+      pageTitle="Sign up"
+      title="Start your journal"
+      message="You each make an account, then pair with a code."
+    >
+      <AccountForm purpose="signUp" />
+      <Button
+        kind="link"
+        label="I already have an account"
+        onPress={() => router.dismissTo("/sign-in")}
+      />
+    </AccountScreen>
+  );
+}
