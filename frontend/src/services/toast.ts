@@ -3,7 +3,7 @@ import { showMessage } from "react-native-flash-message";
 
 const TOAST_MS = 3500;
 
-export function showToast(message: string): void {
-  showMessage({ message, duration: TOAST_MS });
+export function showToast(message: string, onPress?: () => void): void {
+  showMessage({ message, duration: TOAST_MS, onPress });
   AccessibilityInfo.announceForAccessibility(message);
 }

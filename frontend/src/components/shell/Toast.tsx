@@ -20,7 +20,6 @@ export function Toast({ message }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   toast: {
-    pointerEvents: "none",
     alignSelf: "center",
     marginHorizontal: space.gutter,
     paddingHorizontal: space.xl,

@@ -1,0 +1,104 @@
+import type { Scope } from "./scope";
+import {
+  batchesChanged,
+  draftChanged,
+  type Batch,
+  type QueuedChange,
+  type QueuedUpload,
+} from "./state/work";
+import { batchKey, draftKey, unsentPhotoPath } from "./storage/workStorage";
+import { ignore, type Serial } from "./tasks";
+
+export interface Revision {
+  /** Each gives the item back, changed or not, or null to drop it. */
+  change?(change: QueuedChange): QueuedChange | null;
+  upload?(upload: QueuedUpload): QueuedUpload | null;
+}
+
+export interface Addition extends Revision, Omit<Batch, "order"> {
+  /** The draft that this save replaces. */
+  draft?: string;
+}
+
+export interface Outbox {
+  /** Resolves once the work is in durable storage; on a rejection nothing has changed. */
+  add(addition: Addition): Promise<void>;
+  /** Records progress. If storage fails, a restart repeats some sends, which is safe. */
+  revise(revision: Revision, settled?: string[]): Promise<void>;
+}
+
+const isEmpty = (batch: Batch): boolean => batch.changes.length + batch.uploads.length === 0;
+
+function reviseItems<Item>(items: Item[], revise?: (item: Item) => Item | null): Item[] {
+  if (!revise) return items;
+  const revised = items.map(revise);
+  const isSame = revised.every((item, index) => item === items[index]);
+  return isSame ? items : revised.filter((item) => item !== null);
+}
+
+function reviseBatch(batch: Batch, revision: Revision): Batch {
+  const changes = reviseItems(batch.changes, revision.change);
+  const uploads = reviseItems(batch.uploads, revision.upload);
+  const isSame = changes === batch.changes && uploads === batch.uploads;
+  return isSame ? batch : { ...batch, changes, uploads };
+}
+
+const photoIds = (batches: Batch[]): string[] =>
+  batches.flatMap((batch) => batch.uploads.map((upload) => upload.photo.id));
+
+/**
+ * The queue, one small key for each save. It goes around redux-persist, whose flush resolves
+ * even when the write failed: "saved" has to mean stored.
+ */
+export function createOutbox(scope: Scope, serial: Serial, firstOrder: number): Outbox {
+  const { owner, device } = scope;
+  let nextOrder = firstOrder;
+
+  async function store(before: Batch[], after: Batch[], draft?: string): Promise<void> {
+    const untouched = new Set(before);
+    const touched = after.filter((batch) => !untouched.has(batch));
+    const entries = touched.map((batch): [string, string] => [
+      batchKey(owner, batch.order),
+      JSON.stringify(batch),
+    ]);
+    // In the same write, or a crash between the two would offer a saved draft again.
+    if (draft) entries.push([draftKey(owner, draft), "null"]);
+    await device.storage.write(entries);
+
+    const spent = touched.filter(isEmpty).map((batch) => batchKey(owner, batch.order));
+    await device.storage.remove(draft ? [...spent, draftKey(owner, draft)] : spent).catch(ignore);
+    const stillQueued = new Set(photoIds(after));
+    for (const id of photoIds(before).filter((id) => !stillQueued.has(id))) {
+      await device.files.remove(unsentPhotoPath(owner, id)).catch(ignore);
+    }
+  }
+
+  const show = (batches: Batch[], settled?: string[]): void =>
+    scope.dispatch(batchesChanged({ batches: batches.filter((b) => !isEmpty(b)), settled }));
+
+  return {
+    add: (addition) =>
+      serial(async () => {
+        const before = scope.state().work.batches;
+        const { changes, uploads, draft } = addition;
+        const after = before.map((batch) => reviseBatch(batch, addition));
+        after.push({ order: nextOrder, changes, uploads });
+        await store(before, after, draft).catch((cause: unknown) => {
+          throw new Error("Couldn't save on this device. Free some space and try again.", {
+            cause,
+          });
+        });
+        nextOrder += 1;
+        show(after);
+        if (draft) scope.dispatch(draftChanged({ key: draft, value: null }));
+      }),
+    revise: (revision, settled) =>
+      serial(async () => {
+        const before = scope.state().work.batches;
+        const after = before.map((batch) => reviseBatch(batch, revision));
+        if (!settled && after.every((batch, index) => batch === before[index])) return;
+        await store(before, after).catch(ignore);
+        show(after, settled);
+      }),
+  };
+}

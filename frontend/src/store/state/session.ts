@@ -1,0 +1,21 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { OwnUser } from "@date-record/core/records/types";
+
+/** Why the journal can't start: unreadable storage, another tab, or a page without HTTPS. */
+export type Obstacle = "storage" | "otherTab" | "insecure";
+
+export type Session =
+  | { phase: "starting" }
+  | { phase: "blocked"; obstacle: Obstacle }
+  | { phase: "signedOut"; wasRevoked: boolean }
+  | { phase: "unpaired"; user: OwnUser }
+  | { phase: "paired"; user: OwnUser; coupleId: string };
+
+export const sessionSlice = createSlice({
+  name: "session",
+  initialState: { phase: "starting" } as Session,
+  reducers: { sessionChanged: (_, { payload }: PayloadAction<Session>) => payload },
+});
+
+export const { sessionChanged } = sessionSlice.actions;

@@ -1,0 +1,57 @@
+import type { MeReply } from "@date-record/core/api/replies";
+import { DAYS_KEPT_AFTER_UNPAIRING } from "@date-record/core/limits";
+import type { Instant } from "@date-record/core/scalars";
+
+import type { Device } from "@/services/device";
+
+import { WORK_ROOT, workFolder, type Owner } from "./workStorage";
+
+// Unsent work outlives a sign-out or an unpairing, out of sight, until the couple's purge date.
+
+const DAY_MS = 86_400_000;
+const PURGE_SUFFIX = "/purgeAt";
+
+const purgeKey = (owner: Owner): string => workFolder(owner) + PURGE_SUFFIX;
+
+async function eraseFolder({ storage, files }: Device, folder: string): Promise<void> {
+  await files.removeFolder(folder);
+  await storage.remove((await storage.keys()).filter((key) => key.startsWith(`${folder}/`)));
+}
+
+export function eraseUserWork(device: Device, userId: string): Promise<void> {
+  return eraseFolder(device, `${WORK_ROOT}/${userId}`);
+}
+
+/** Dates the work of each couple that the user has left, and undates the active couple's. */
+export async function datePurges(
+  { storage }: Device,
+  me: MeReply & { serverTime: Instant },
+): Promise<void> {
+  const userId = me.user.id;
+  const keys = (await storage.keys()).filter((key) => key.startsWith(`${WORK_ROOT}/${userId}/`));
+  for (const coupleId of new Set(keys.map((key) => key.split("/")[2]!))) {
+    const key = purgeKey({ userId, coupleId });
+    const purgeAt = me.restorable.find((couple) => couple.coupleId === coupleId)?.purgeAt;
+    if (coupleId === me.couple?.id) await storage.remove([key]);
+    else if (purgeAt) await storage.write([[key, JSON.stringify(purgeAt)]]);
+    else if (!keys.includes(key)) {
+      const latest = Date.parse(me.serverTime) + DAYS_KEPT_AFTER_UNPAIRING * DAY_MS;
+      await storage.write([[key, JSON.stringify(new Date(latest))]]);
+    }
+  }
+}
+
+/** Goes by the server's clock, since a phone set to the wrong year must not erase anything. */
+export async function eraseOverdueWork(
+  device: Device,
+  serverTime: () => Promise<Instant>,
+): Promise<void> {
+  const keys = (await device.storage.keys()).filter((key) => key.endsWith(PURGE_SUFFIX));
+  if (keys.length === 0) return;
+  const [dates, now] = await Promise.all([device.storage.read(keys), serverTime()]);
+  for (const [index, key] of keys.entries()) {
+    if (Date.parse(JSON.parse(dates[index] ?? "null")) <= Date.parse(now)) {
+      await eraseFolder(device, key.slice(0, -PURGE_SUFFIX.length));
+    }
+  }
+}
