@@ -1,20 +1,29 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
+import { hideMessage } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Txt } from "@/components/ui/Txt";
 import { colors, radius, shadows, space } from "@/theme/tokens";
 
-type Props = { message: { message: string } };
+type Props = { message: { message: string; onPress?: () => void } };
 
 export function Toast({ message }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.toast, { marginTop: top + space.md }]}>
+    <Pressable
+      role={message.onPress ? "button" : undefined}
+      focusable={Boolean(message.onPress)}
+      onPress={() => {
+        hideMessage();
+        message.onPress?.();
+      }}
+      style={[styles.toast, { marginTop: top + space.md }]}
+    >
       <Txt variant="label" tone="onBright" centered>
         {message.message}
       </Txt>
-    </View>
+    </Pressable>
   );
 }
 
