@@ -1,0 +1,65 @@
+import { Image } from "expo-image";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import type { PhotoSize } from "@/api/routes";
+import { Icon } from "@/components/ui/Icon";
+import { Txt } from "@/components/ui/Txt";
+import { usePhotoUri } from "@/hooks/usePhotoUri";
+import { colors, space } from "@/theme/tokens";
+
+type Props = {
+  photoId: string;
+  size: PhotoSize;
+  /** Left out where the control around the photo has the label. */
+  label?: string;
+  fit?: "cover" | "contain";
+  /** Must give the photo its size. */
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A draft's, queued or synced photo. The app keeps its own copies, so no system cache is used. */
+export function PhotoView({ photoId, size, label, fit = "cover", style }: Props): ReactElement {
+  const { uri, isUnavailable } = usePhotoUri(photoId, size);
+  // Most browsers can't draw a HEIC; the server's JPEG replaces it after the upload.
+  const [undrawable, setUndrawable] = useState<string | null>(null);
+  const hasNoPreview = uri !== null && uri === undrawable;
+
+  return (
+    <View style={[styles.frame, fit === "cover" && styles.filled, style]}>
+      {isUnavailable || hasNoPreview ? (
+        <View style={styles.placeholder}>
+          <Icon name={hasNoPreview ? "photo" : "cloudOff"} color={colors.text.faint} />
+          <Txt variant="caption" tone="secondary" centered numberOfLines={2}>
+            {hasNoPreview ? "No preview yet" : "Not loaded yet"}
+          </Txt>
+        </View>
+      ) : (
+        uri && (
+          <Image
+            source={{ uri }}
+            recyclingKey={photoId}
+            cachePolicy="none"
+            contentFit={fit}
+            accessible={Boolean(label)}
+            accessibilityLabel={label ?? ""}
+            onError={() => setUndrawable(uri)}
+            style={StyleSheet.absoluteFill}
+          />
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden" },
+  filled: { backgroundColor: colors.surface.raised },
+  placeholder: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+    padding: space.sm,
+  },
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+
+import { Badge } from "@/components/ui/Badge";
+import { useJournalState } from "@/hooks/useJournal";
+import { selectUploadState } from "@/store/view/queue";
+
+type Props = { photoId: string; style?: StyleProp<ViewStyle> };
+
+const BADGES = {
+  queued: { label: "Queued", icon: "clock", tone: "gold" },
+  uploading: { label: "Uploading", icon: "refresh", tone: "gold" },
+  failed: { label: "Failed", icon: "warning", tone: "accent" },
+} as const;
+
+/** Shows nothing once the photo is up. */
+export function UploadBadge({ photoId, style }: Props): ReactElement | null {
+  const state = useJournalState((journal) => selectUploadState(journal, photoId));
+  return state === "done" ? null : <Badge {...BADGES[state]} style={style} />;
+}
