@@ -62,6 +62,11 @@ export default defineConfig([
     },
   },
   {
+    // These guard Metro's inlining of settings, which only the app goes through.
+    ignores: ["frontend/src/**"],
+    rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
+  },
+  {
     files: ["frontend/test/**", "e2e/**"],
     // Tests are outside the type checker's project, which is where the `@/` alias is declared.
     rules: { "import/no-unresolved": ["error", { ignore: ["^@/"] }] },

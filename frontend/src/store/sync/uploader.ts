@@ -12,6 +12,7 @@ import { selectCached } from "../view/tables";
 
 const MAX_TRIES = 5;
 const LONGEST_WAIT_MS = 60_000;
+const PAUSE_WHEN_CUT_OFF_MS = 2_000;
 /** The same file would get the same answer. */
 const FINAL: (FailureCode | null)[] = [
   "unsupported_image",
@@ -96,8 +97,9 @@ export function createUploader(
       if (!upload) return;
       scope.dispatch(uploadingChanged(upload.photo.id));
       const canGoOn = await attempt(upload).finally(() => scope.dispatch(uploadingChanged(null)));
+      // A sync that gets through starts the uploads again; the pause keeps the two from spinning.
+      if (!canGoOn) return void device.clock.after(PAUSE_WHEN_CUT_OFF_MS, requestSync);
       requestSync();
-      if (!canGoOn) return;
     }
   });
 
