@@ -31,6 +31,7 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     "expo-localization",
+    "expo-background-task",
     "@react-native-community/datetimepicker",
     ["expo-splash-screen", { backgroundColor: BACKGROUND }],
     ["expo-secure-store", { faceIDPermission: false }],

@@ -8,3 +8,11 @@ let journal: Journal | undefined;
 export function appJournal(): Journal {
   return (journal ??= createJournal(thisDevice()));
 }
+
+/** With no push vendor, this is how a closed app hears from the partner and sends what is left. */
+export async function catchUp(): Promise<void> {
+  const { start, sync, space } = appJournal();
+  await start();
+  await sync();
+  await space()?.sendPhotos();
+}
