@@ -1,0 +1,76 @@
+import { PHOTO_LIMITS } from "@date-record/core/limits";
+import pLimit from "p-limit";
+import sharp, { type Metadata, type Sharp } from "sharp";
+
+import { decodeHeic } from "./heic";
+import { damagedImage, decodingBytes } from "./inspect";
+
+export interface Copies {
+  /** The original's size, as displayed upright. */
+  width: number;
+  height: number;
+  full: Buffer;
+  thumb: Buffer;
+}
+
+const LONG_SIDE = { full: 2560, thumb: 480 };
+const LIGHT_DECODING_BYTES = 50_000_000;
+
+// Each file is read once, so a cache would only hold memory and deleted files.
+sharp.cache(false);
+
+// sharp shares Node's four pool threads with file reads and password hashing, so one stays free.
+const lightLane = pLimit(2);
+const heavyLane = pLimit(1);
+
+const shrunk = (image: Sharp, side: number): Sharp =>
+  image
+    .resize(side, side, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" });
+
+/** sharp converts to sRGB and writes no metadata unless asked to. */
+async function copiesOf(source: string | Buffer): Promise<Pick<Copies, "full" | "thumb">> {
+  // Many cameras write harmless oddities that the default, "warning", refuses.
+  const options = {
+    autoOrient: true,
+    failOn: "error",
+    limitInputPixels: PHOTO_LIMITS.pixels,
+  } as const;
+  const full = await shrunk(sharp(source, options), LONG_SIDE.full)
+    .jpeg({ quality: 85 })
+    .toBuffer()
+    .catch(() => Promise.reject(damagedImage()));
+  return { full, thumb: await shrunk(sharp(full), LONG_SIDE.thumb).jpeg().toBuffer() };
+}
+
+/** Labels a JPEG's pixels with a colour profile. sharp can convert to one, but not assign one. */
+function withProfile(jpeg: Buffer, profile: Buffer | undefined): Buffer {
+  const header = Buffer.from("\xff\xe2..ICC_PROFILE\0\x01\x01", "latin1");
+  const segmentLength = header.length - 2 + (profile?.length ?? 0);
+  if (!profile || segmentLength > 0xffff) return jpeg;
+  header.writeUInt16BE(segmentLength, 2);
+  return Buffer.concat([jpeg.subarray(0, 2), header, profile, jpeg.subarray(2)]);
+}
+
+async function copiesOfHeic(path: string, image: Metadata): Promise<Copies> {
+  const pixels = await decodeHeic(path, image.pagePrimary ?? 0);
+  if (!pixels) throw damagedImage();
+  const { width, height, data } = pixels;
+  const jpeg = await shrunk(sharp(data, { raw: { width, height, channels: 4 } }), LONG_SIDE.full)
+    .jpeg({ quality: 100, chromaSubsampling: "4:4:4" })
+    .toBuffer();
+  // Handing the pixels to a value that nothing keeps frees them at the next minor collection.
+  structuredClone(data.buffer, { transfer: [data.buffer as ArrayBuffer] });
+  // An iPhone's pixels are Display P3, which looks dull when taken for sRGB.
+  return { width, height, ...(await copiesOf(withProfile(jpeg, image.icc))) };
+}
+
+/** Upright JPEG copies without metadata. Photos that need much memory take turns. */
+export function makeCopies(path: string, image: Metadata): Promise<Copies> {
+  if (image.format === "heif") return heavyLane(() => copiesOfHeic(path, image));
+  const isHeavy =
+    image.width * image.height > PHOTO_LIMITS.heicPixels ||
+    decodingBytes(image) > LIGHT_DECODING_BYTES;
+  const lane = isHeavy ? heavyLane : lightLane;
+  return lane(async () => ({ ...image.autoOrient, ...(await copiesOf(path)) }));
+}

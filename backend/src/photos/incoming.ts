@@ -1,0 +1,119 @@
+import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+import type { Sql } from "../db/database";
+import { Journal } from "../journal/journal";
+import type { Services } from "../services";
+import { PHOTO_VARIANTS, type PhotoVariant } from "./folder";
+
+const OWNER_ONLY = { folder: 0o700, file: 0o600 };
+
+type Storage = Pick<Services, "db" | "photoFolder">;
+
+/** Beside the couples' folders, because a rename is atomic only within one disk. */
+const incomingDir = ({ photoFolder }: Storage): string => path.join(photoFolder.root, "incoming");
+
+async function syncFolder(dir: string): Promise<void> {
+  // Windows cannot flush a folder.
+  if (process.platform === "win32") return;
+  const handle = await open(dir);
+  await handle.sync().finally(() => handle.close());
+}
+
+async function hasStoredFiles(sql: Sql, coupleId: string, photoId: string): Promise<boolean> {
+  const row = await sql
+    .selectFrom("photo_files")
+    .select("id")
+    .where("id", "=", photoId)
+    .where("couple_id", "=", coupleId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/**
+ * One upload's files, in a folder of their own until the photo's row is about to commit. The
+ * folder's name says whose they are and it goes last, so a crash leaves a trail to every stray file.
+ */
+export class IncomingPhoto {
+  private constructor(
+    private readonly storage: Storage,
+    private readonly dir: string,
+    private readonly coupleId: string,
+    private readonly photoId: string,
+    private mayHaveMoved: boolean,
+  ) {}
+
+  static async begin(storage: Storage, coupleId: string, photoId: string): Promise<IncomingPhoto> {
+    const parent = incomingDir(storage);
+    await mkdir(parent, { recursive: true, mode: OWNER_ONLY.folder });
+    const dir = await mkdtemp(path.join(parent, `${coupleId}.${photoId}.`));
+    return new IncomingPhoto(storage, dir, coupleId, photoId, false);
+  }
+
+  /** Clears up after the uploads that a stopped server left unfinished. */
+  static async abandonAll(storage: Storage): Promise<void> {
+    const parent = incomingDir(storage);
+    const names = await readdir(parent).catch((error: NodeJS.ErrnoException) =>
+      error.code === "ENOENT" ? [] : Promise.reject(error),
+    );
+    for (const name of names) {
+      const [coupleId = "", photoId = ""] = name.split(".");
+      await new IncomingPhoto(storage, path.join(parent, name), coupleId, photoId, true).abandon();
+    }
+  }
+
+  pathOf(variant: PhotoVariant): string {
+    return path.join(this.dir, variant);
+  }
+
+  /** Resolves once the bytes are on the disk. */
+  async write(variant: PhotoVariant, content: Buffer | AsyncIterable<Buffer>): Promise<void> {
+    const file = await open(this.pathOf(variant), "wx", OWNER_ONLY.file);
+    try {
+      await writeFile(file, content);
+      await file.sync();
+    } finally {
+      await file.close();
+    }
+  }
+
+  /** Call under the journal's lock, having seen that the photo is not stored yet. */
+  async moveIntoPlace(): Promise<void> {
+    const { photoFolder } = this.storage;
+    const coupleDir = photoFolder.coupleDir(this.coupleId);
+    const isNew = await mkdir(coupleDir, { recursive: true, mode: OWNER_ONLY.folder });
+    if (isNew) await syncFolder(photoFolder.root);
+    this.mayHaveMoved = true;
+    for (const variant of PHOTO_VARIANTS)
+      await rename(this.pathOf(variant), this.lastingPathOf(variant));
+    await syncFolder(coupleDir);
+  }
+
+  /** Call once the photo's row has committed. */
+  finish(): Promise<void> {
+    return rm(this.dir, { recursive: true, force: true });
+  }
+
+  /** Removes every file of this upload that no committed photo owns. */
+  async abandon(): Promise<void> {
+    const { coupleId, photoId } = this;
+    if (this.mayHaveMoved) {
+      await this.storage.db.write(async (tx) => {
+        // A couple that is gone had its whole folder erased.
+        const couple = tx.sql.selectFrom("couples").select("id").where("id", "=", coupleId);
+        if (!(await couple.executeTakeFirst())) return;
+        // Under the lock, so that a repeat of the upload cannot be storing these same names.
+        await Journal.edit(tx, coupleId, async () => {
+          if (await hasStoredFiles(tx.sql, coupleId, photoId)) return;
+          for (const variant of PHOTO_VARIANTS)
+            await rm(this.lastingPathOf(variant), { force: true });
+        });
+      });
+    }
+    await this.finish();
+  }
+
+  private lastingPathOf(variant: PhotoVariant): string {
+    return this.storage.photoFolder.pathOf(this.coupleId, this.photoId, variant);
+  }
+}

@@ -1,0 +1,46 @@
+import { idSchema } from "@date-record/core/scalars";
+import multipart from "@fastify/multipart";
+import { z } from "zod";
+
+import type { Api } from "../http/api";
+import { memberOf } from "../http/auth";
+import { notFound } from "../http/refusal";
+import type { Services } from "../services";
+import { readCopy } from "./download";
+import { FORM_LIMITS, readPhotoForm } from "./form";
+import { IncomingPhoto } from "./incoming";
+import { uploadPhoto } from "./upload";
+
+const downloadSchema = {
+  params: z.object({ id: z.string() }),
+  querystring: z.object({ size: z.enum(["thumb", "full"]).default("full") }),
+};
+
+export async function photoRoutes(app: Api, services: Services): Promise<void> {
+  await app.register(multipart, { limits: FORM_LIMITS });
+  await IncomingPhoto.abandonAll(services).catch((err: unknown) =>
+    app.log.error({ err }, "Unfinished uploads could not be cleared"),
+  );
+
+  app.post("/photos", async (request) => {
+    try {
+      const { id, fields } = await uploadPhoto(
+        services,
+        memberOf(request),
+        await readPhotoForm(request),
+      );
+      return { photo: { type: "photo", id, ...fields } };
+    } finally {
+      // A sender whose file is left unread would stall, and never see the reply.
+      request.raw.unpipe().resume();
+    }
+  });
+
+  app.get("/photos/:id", { schema: downloadSchema }, async (request, reply) => {
+    reply.header("cache-control", "no-store");
+    const id = idSchema.safeParse(request.params.id).data;
+    if (!id) throw notFound();
+    const jpeg = await readCopy(services, request.session, id, request.query.size);
+    return reply.type("image/jpeg").send(jpeg);
+  });
+}
