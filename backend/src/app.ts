@@ -14,6 +14,8 @@ import { serveWebApp } from "./http/webApp";
 import { liveRoutes } from "./live/routes";
 import { noteRoutes } from "./notes/routes";
 import { pairingRoutes } from "./pairing/routes";
+import { photoRoutes } from "./photos/routes";
+import { placeRoutes } from "./places/routes";
 import type { Services } from "./services";
 import { syncRoutes } from "./sync/routes";
 
@@ -66,6 +68,8 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     await signedIn.register(pairingRoutes, services);
     await signedIn.register(syncRoutes, services);
     await signedIn.register(noteRoutes, services);
+    await signedIn.register(photoRoutes, services);
+    await signedIn.register(placeRoutes, services);
   });
   await serveWebApp(app, config.webDir);
   return app;

@@ -68,8 +68,10 @@ function merge(db: Sqlite.Database, report: ReportProgress): number {
     report(step, (indexed += 1) / changes);
     return nameTokens(names.split(NAME_SEPARATOR));
   });
-  // FTS5 buffers rows only while their ids rise, and is read fastest as one merged segment.
+  // FTS5 buffers rows only while their ids rise. One merge at the end costs less than many on the
+  // way, and leaves the single segment that is fastest to read.
   db.exec(`
+    INSERT INTO placeName (placeName, rank) VALUES ('automerge', 0), ('crisismerge', 200);
     INSERT INTO placeName (rowid, tokens) SELECT id, nameTokens(searchNames) FROM numbered ORDER BY id;
     INSERT INTO placeName (placeName) VALUES ('optimize');
   `);

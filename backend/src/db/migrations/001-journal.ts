@@ -30,6 +30,7 @@ const STATEMENTS = [
   `create index records_by_parent on records (parent_id) where parent_id is not null`,
   `create index records_by_merge_key on records (couple_id, merge_key) where merge_key is not null`,
   `create index records_by_source on records (couple_id, source_ref) where source_ref is not null`,
+  `create index places_by_couple on records (couple_id, deleted) where type = 'place'`,
   `create table journal_marks (
      couple_id text not null, seq bigint not null, stamp text not null,
      primary key (couple_id, seq))`,

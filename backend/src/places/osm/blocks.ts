@@ -47,7 +47,10 @@ export class ExtractFile {
 
   /** Walks the framing first, so that a cut-off download fails at once however large it is. */
   static async open(path: string): Promise<ExtractFile> {
-    const extract = new ExtractFile(path, await open(path));
+    const file = await open(path).catch((error: NodeJS.ErrnoException) => {
+      throw error.code === "ENOENT" ? new BadExtract(`There is no file ${path}.`) : error;
+    });
+    const extract = new ExtractFile(path, file);
     try {
       await extract.findBlocks();
       return extract;
