@@ -21,15 +21,17 @@ export function gapOfMetres(metres: number): number {
   return (metres / EARTH_RADIUS_M) ** 2 * 1.000001;
 }
 
-/** The middle of the box around some positions, to the precision of OpenStreetMap. */
+const withinHalfTurn = (degrees: number): number => degrees - 360 * Math.round(degrees / 360);
+const roundedAsMapped = (degrees: number): number => Math.round(degrees * 1e7) / 1e7;
+const midway = (values: readonly number[]): number =>
+  (values.reduce((a, b) => Math.min(a, b)) + values.reduce((a, b) => Math.max(a, b))) / 2;
+
+/** The middle of the box around one or more positions, also across the 180th meridian. */
 export function middleOf(positions: readonly Position[]): Position {
-  const points = positions.map(pointOf);
-  const [x, y, z] = ([0, 1, 2] as const).map(
-    (axis) =>
-      points.reduce((least, point) => Math.min(least, point[axis]), 1) +
-      points.reduce((most, point) => Math.max(most, point[axis]), -1),
-  ) as [number, number, number];
-  const degrees = (radians: number): number =>
-    Math.round((radians / RADIANS_PER_DEGREE) * 1e7) / 1e7;
-  return { lat: degrees(Math.atan2(z, Math.hypot(x, y))), lon: degrees(Math.atan2(y, x)) };
+  const start = positions[0]?.lon ?? 0;
+  const eastward = midway(positions.map(({ lon }) => withinHalfTurn(lon - start)));
+  return {
+    lat: roundedAsMapped(midway(positions.map(({ lat }) => lat))),
+    lon: roundedAsMapped(withinHalfTurn(start + eastward)),
+  };
 }
