@@ -1,8 +1,8 @@
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import websocket from "@fastify/websocket";
 import Fastify, { type FastifyInstance } from "fastify";
+import helmet from "helmet";
 import type { z } from "zod";
 
 import { accountRoutes, signInRoutes } from "./accounts/routes";
@@ -55,7 +55,11 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     done(null, { ...payload, serverTime: new Date().toISOString() });
   });
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  // Not through Fastify's plugin, which builds the whole policy again for each request.
+  const setSecurityHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.addHook("onRequest", (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
   await app.register(rateLimit, { global: false });
   await app.register(websocket, { options: { maxPayload: LIVE_MESSAGE_BYTES } });
