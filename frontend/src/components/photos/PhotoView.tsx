@@ -14,12 +14,21 @@ type Props = {
   /** Left out where the control around the photo has the label. */
   label?: string;
   fit?: "cover" | "contain";
+  /** Called with the picture's own size once it has loaded. */
+  onSize?: (size: { width: number; height: number }) => void;
   /** Must give the photo its size. */
   style?: StyleProp<ViewStyle>;
 };
 
 /** A draft's, queued or synced photo. The app keeps its own copies, so no system cache is used. */
-export function PhotoView({ photoId, size, label, fit = "cover", style }: Props): ReactElement {
+export function PhotoView({
+  photoId,
+  size,
+  label,
+  fit = "cover",
+  onSize,
+  style,
+}: Props): ReactElement {
   const { uri, isUnavailable } = usePhotoUri(photoId, size);
   // Most browsers can't draw a HEIC; the server's JPEG replaces it after the upload.
   const [undrawable, setUndrawable] = useState<string | null>(null);
@@ -43,6 +52,7 @@ export function PhotoView({ photoId, size, label, fit = "cover", style }: Props)
             contentFit={fit}
             accessible={Boolean(label)}
             accessibilityLabel={label ?? ""}
+            onLoad={({ source }) => onSize?.(source)}
             onError={() => setUndrawable(uri)}
             style={StyleSheet.absoluteFill}
           />
