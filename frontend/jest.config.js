@@ -29,5 +29,6 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project("ios"), project("android")],
+  globalSetup: "<rootDir>/test/native/support/startStandIn.js",
   testTimeout: 60_000,
 };

@@ -48,3 +48,10 @@ jest.mock("expo-localization", () => ({
   ]),
   getLocales: jest.fn(() => [{ languageTag: "en-GB", languageCode: "en", regionCode: "GB" }]),
 }));
+
+// Fonts are "loaded" at once, and the stand-in's address replaces Metro's.
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  useFonts: () => [true, null],
+}));
+jest.mock("@/services/serverAddress", () => ({ serverAddress: () => process.env.STAND_IN_URL }));
