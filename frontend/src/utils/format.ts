@@ -58,3 +58,9 @@ export function formatDistance(metres: number): string {
   const { amount, unit } = distanceParts(metres);
   return `${amount} ${unit}`;
 }
+
+/** Such as "41.1470° N, 8.6110° W". */
+export function formatPosition({ lat, lon }: { lat: number; lon: number }, decimals = 4): string {
+  const degrees = (value: number): string => `${Math.abs(value).toFixed(decimals)}°`;
+  return `${degrees(lat)} ${lat < 0 ? "S" : "N"}, ${degrees(lon)} ${lon < 0 ? "W" : "E"}`;
+}

@@ -1,0 +1,1 @@
+export { CoverPicker as default } from "@/components/album/CoverPicker";

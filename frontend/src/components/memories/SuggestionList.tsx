@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { PlaceSuggestion } from "@date-record/core/api/replies";
+import { NEARBY_RADIUS_M } from "@date-record/core/places/ranking";
+
+import { Banner } from "@/components/ui/Banner";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Loading } from "@/components/ui/Loading";
+import { Txt } from "@/components/ui/Txt";
+import { usePlaceSuggestions } from "@/hooks/usePlaceSuggestions";
+import type { SearchOrigin } from "@/hooks/useSearchOrigin";
+import { space } from "@/theme/tokens";
+import { CATEGORY_LABELS } from "@/utils/categories";
+import { formatDistance, formatPosition } from "@/utils/format";
+
+import { CategoryDisc } from "./CategoryDisc";
+
+type Props = { typed: string; origin: SearchOrigin; onChoose: (place: PlaceSuggestion) => void };
+
+/** With nothing to measure from, coordinates are all that tells two Springfields apart. */
+function detailOf({ id, category, distanceM, lat, lon }: PlaceSuggestion): string {
+  const kind = CATEGORY_LABELS[category];
+  if (id) return `${kind} · In your journal`;
+  return distanceM === null ? `${kind} · ${formatPosition({ lat, lon }, 1)}` : kind;
+}
+
+export function SuggestionList({ typed, origin, onChoose }: Props): ReactElement | null {
+  const { places, query, isLoading, problem, retry } = usePlaceSuggestions(typed, origin.position);
+  if (!query && !origin.position) return null;
+
+  const near = origin.source === "photo" ? "Near your photo" : "Near you now";
+  const title = query ? "Search results" : near;
+  const nothing = query
+    ? `Nothing found for “${query}”. Try another spelling, or name the place yourself.`
+    : `No known places within ${formatDistance(NEARBY_RADIUS_M)}. Search by name, or name the place yourself.`;
+
+  return (
+    <>
+      {problem && (
+        <Banner
+          kind="info"
+          icon="cloudOff"
+          message={problem}
+          action={{ label: "Try again", onPress: retry }}
+        />
+      )}
+      <Card style={styles.card}>
+        <Txt variant="eyebrow" tone="secondary" heading={3}>
+          {title}
+        </Txt>
+        <View role="group" aria-label={title}>
+          {places.map((place) => (
+            <ListRow
+              key={place.id ?? `${place.name} ${place.lat} ${place.lon}`}
+              leading={<CategoryDisc category={place.category} />}
+              title={place.name}
+              detail={detailOf(place)}
+              trailing={
+                place.distanceM === null ? undefined : (
+                  <Txt variant="label" tone="secondary">
+                    {formatDistance(place.distanceM)}
+                  </Txt>
+                )
+              }
+              onPress={() => onChoose(place)}
+            />
+          ))}
+        </View>
+        {isLoading && <Loading label="Looking for places…" />}
+        {!isLoading && places.length === 0 && <Txt tone="secondary">{nothing}</Txt>}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.xs, paddingBottom: space.md } });

@@ -1,0 +1,20 @@
+import { Children, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/theme/tokens";
+
+type Props = { children: ReactNode };
+
+/** Square cells, three to a row, each filled by one child. */
+export function PhotoGrid({ children }: Props): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
+  cell: { width: "33.33%", aspectRatio: 1, padding: space.xs },
+});
