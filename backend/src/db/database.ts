@@ -30,3 +30,9 @@ export interface Database {
   listen(listener: SignalListener): Promise<void>;
   close(): Promise<void>;
 }
+
+/** PostgreSQL's unique violation or deadlock: the transaction lost to one that ran beside it. */
+export function isWriteConflict(error: unknown): boolean {
+  const { code } = error as { code?: string };
+  return code === "23505" || code === "40P01";
+}

@@ -5,6 +5,15 @@ import type { Clocks, StoredRecord } from "../journal/records";
 
 type Versioned = Pick<StoredRecord, "fields" | "clocks">;
 
+/** An entry's time can be spelled in several ways, and respelling it is no edit. */
+function isSameValue(field: string, a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (field !== "start" && field !== "end") return false;
+  const isInstant = (edge: unknown): edge is string =>
+    typeof edge === "string" && edge.endsWith("Z");
+  return isInstant(a) && isInstant(b) && Date.parse(a) === Date.parse(b);
+}
+
 /**
  * Lays a change over a record, field by field. A session always replaces its own earlier value:
  * a slow request looks later than it was, and would beat the same phone's next edit.
@@ -23,7 +32,8 @@ export function mergeFields(
     const previous = stored.clocks[clockName];
     if (previous && previous[0] > clock[0] && previous[1] !== clock[1]) return;
     clocks[clockName] = clock;
-    hasChanged ||= target[key] !== value;
+    if (isSameValue(key, target[key], value)) return;
+    hasChanged = true;
     target[key] = value;
   }
 

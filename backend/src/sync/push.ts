@@ -4,10 +4,11 @@ import type { WritableType } from "@date-record/core/records/fields";
 import { describeIssues, idSchema, instantSchema } from "@date-record/core/scalars";
 import { z } from "zod";
 
+import { isWriteConflict } from "../db/database";
 import { statement } from "../db/statement";
 import type { Member } from "../http/auth";
 import { notPaired } from "../http/refusal";
-import { writeJournal } from "../journal/journal";
+import { writeJournal, type Journal } from "../journal/journal";
 import type { Services } from "../services";
 import type { Edit } from "./edit";
 import { resolveId } from "./lookup";
@@ -82,7 +83,7 @@ export async function pushChanges(
   const timeOf = (editedAt: string): number =>
     Math.max(0, arrival - Math.max(0, Date.parse(push.sentAt) - Date.parse(editedAt)));
 
-  const { results, tx } = await writeJournal(db, member, async (journal) => {
+  const applyAll = async (journal: Journal) => {
     async function decide(sent: Push["changes"][number]): Promise<Omit<ChangeResult, "changeId">> {
       try {
         const { data: change, error } = changeSchema.safeParse(sent);
@@ -107,7 +108,13 @@ export async function pushChanges(
       results.push({ changeId, ...result });
     }
     return { results, tx };
-  });
+  };
+
+  const attempt = () => writeJournal(db, member, applyAll);
+  // Another couple, under its own lock, may have just taken one of these ids. A second try sees it.
+  const { results, tx } = await attempt().catch((error: unknown) =>
+    isWriteConflict(error) ? attempt() : Promise.reject(error),
+  );
   if (tx.erasedContent) await photoFolder.erasePending();
   return results;
 }

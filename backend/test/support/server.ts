@@ -1,9 +1,11 @@
+import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import pg from "pg";
+import { afterAll, afterEach, beforeAll, onTestFinished, vi } from "vitest";
 
 import { openDatabase } from "../../src/db/open";
 import { readConfig, startServer, type Config } from "../../src/server";
@@ -84,3 +86,52 @@ export async function startTestServer(
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** One server for a test file, ready once its tests run. Time that a test sets is put back. */
+export function serverForFile(env: Record<string, string> = {}): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => void Object.setPrototypeOf(server, await startTestServer(env)));
+  afterEach(() => void vi.useRealTimers());
+  afterAll(() => server.close());
+  return server;
+}
+
+/** A server that is closed when the current test ends. */
+export async function serverForTest(
+  env: Record<string, string> = {},
+  overrides: Partial<Config> = {},
+) {
+  const server = await startTestServer(env, overrides);
+  onTestFinished(async () => {
+    vi.useRealTimers();
+    await server.close();
+  });
+  return server;
+}
+
+/** Stops `Date` at a moment, for the server as well, and leaves timers running. */
+export function setClock(epochMs: number) {
+  vi.setSystemTime(epochMs);
+  return epochMs;
+}
+
+async function filesOf(server: TestServer) {
+  const entries = await readdir(server.dataDir, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile())
+    .map((file) => path.join(file.parentPath, file.name));
+}
+
+/** The files in a server's data folder with `text` in their path. */
+export async function filesNamed(server: TestServer, text: string) {
+  return (await filesOf(server)).filter((file) => file.includes(text));
+}
+
+/** The files in a server's data folder with `text` among their bytes. */
+export async function filesHolding(server: TestServer, text: string): Promise<string[]> {
+  // Read by another process: closing a file here would drop this process's SQLite locks on it.
+  const script = `const [text, ...files] = process.argv.slice(1);
+    JSON.stringify(files.filter((file) => fs.readFileSync(file).includes(text)))`;
+  const found = execFileSync(process.execPath, ["-p", script, text, ...(await filesOf(server))]);
+  return JSON.parse(String(found));
+}
