@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { SessionReply } from "@date-record/core/api/replies";
 import type { SignInRequest, SignUpRequest } from "@date-record/core/api/requests";
-import { notifPrefsSchema } from "@date-record/core/records/fields";
+import { DEFAULT_NICKNAME, notifPrefsSchema } from "@date-record/core/records/fields";
 
 import type { Database, Sql, Transaction } from "../db/database";
 import type { AccountRow } from "../db/schema";
@@ -13,8 +13,6 @@ import { hashPassword, isRightPassword } from "./passwords";
 import type { PlatformTokens } from "./platformTokens";
 import { createSession } from "./sessions";
 
-/** Not made from the e-mail address, which the partner is never shown. */
-const DEFAULT_NICKNAME = "Sweetheart";
 const ALL_TOGGLES_ON = Object.fromEntries(
   Object.keys(notifPrefsSchema.shape).map((toggle) => [toggle, true]),
 );

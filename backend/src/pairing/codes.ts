@@ -8,6 +8,7 @@ import type { Session } from "../accounts/sessions";
 import type { Database, Transaction } from "../db/database";
 import type { PairCodeRow } from "../db/schema";
 import { Refusal } from "../http/refusal";
+import { presentOwnUser } from "../journal/present";
 import { updateRecord } from "../journal/records";
 import { currentUser, DAY_MS, withField, writeMembership } from "./membership";
 
@@ -57,9 +58,15 @@ export function issueCode(
           expires_at: expiresAt,
         })
         .onConflict((conflict) => conflict.doNothing())
-        .returning("code")
+        .returning(["code", "start_date"])
         .executeTakeFirst();
-      if (issued) return { code: issued.code, expiresAt: new Date(expiresAt).toISOString() };
+      if (!issued) continue;
+      return {
+        code: issued.code,
+        expiresAt: new Date(expiresAt).toISOString(),
+        nickname: nickname ?? presentOwnUser(user).nickname,
+        startDate: issued.start_date,
+      };
     }
   });
 }

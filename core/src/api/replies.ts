@@ -1,7 +1,7 @@
 import type { Position } from "../geo";
 import type { Category } from "../records/fields";
 import type { Couple, OwnUser, PartnerUser } from "../records/types";
-import type { Instant } from "../scalars";
+import type { Instant, PlainDate } from "../scalars";
 import type { Provider } from "./requests";
 
 /** Every refusal's code, with its HTTP status. */
@@ -57,6 +57,9 @@ export interface MeReply {
 export interface PairCodeReply {
   code: string;
   expiresAt: Instant;
+  /** As the server now holds them, so the form shows them again after a restart. */
+  nickname: string;
+  startDate: PlainDate | null;
 }
 
 export interface PlaceSuggestion extends Position {

@@ -35,6 +35,8 @@ export const notifPrefsSchema = z.strictObject({
 });
 export type NotifPrefs = z.infer<typeof notifPrefsSchema>;
 
+/** Not made from the e-mail address, which the partner is never shown. */
+export const DEFAULT_NICKNAME = "Sweetheart";
 export const nicknameSchema = phrase("The nickname", TEXT_LIMITS.nickname);
 
 const dateOrInstant = z.union(

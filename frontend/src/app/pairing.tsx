@@ -9,16 +9,13 @@ import { Entrance } from "@/components/ui/Entrance";
 import { PersonDot } from "@/components/ui/PersonDot";
 import { Screen } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
-import { useJournalState } from "@/hooks/useJournal";
 import { usePairing } from "@/hooks/usePairing";
-import { selectMe } from "@/store/view/people";
 
 const DOT = 40;
 
 export default function PairingRoute(): ReactElement {
   const pairing = usePairing();
-  const me = useJournalState(selectMe);
-  const profile = { nickname: me?.nickname, ...pairing.profile };
+  const { profile } = pairing;
 
   return (
     <Screen pageTitle="Pairing">

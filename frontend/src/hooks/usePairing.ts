@@ -6,7 +6,7 @@ import {
   pairingProfileSchema,
   type PairingProfile,
 } from "@date-record/core/api/requests";
-import { nicknameSchema } from "@date-record/core/records/fields";
+import { DEFAULT_NICKNAME, nicknameSchema } from "@date-record/core/records/fields";
 
 import { failureCode, messageOf, type FailureCode } from "@/api/errors";
 import { feelSuccess } from "@/services/haptics";
@@ -28,7 +28,7 @@ const JOIN_REFUSALS: Partial<Record<FailureCode, string>> = {
 };
 
 export interface Pairing {
-  /** Only what has been typed here, so an untouched field never undoes an earlier answer. */
+  /** What has been typed here, over what the server holds. */
   profile: PairingProfile;
   changeProfile(patch: PairingProfile): void;
   invitation: PairCodeReply | null;
@@ -59,6 +59,7 @@ function saveLate(space: Space, { nickname, startDate }: PairingProfile): Promis
 export function usePairing(): Pairing {
   const journal = useJournal();
   const isOnline = useJournalState((state) => state.link === "online");
+  // Only typed fields are sent, so an untouched one never undoes an earlier answer.
   const [profile, setProfile] = useState<PairingProfile>({});
   const [invitation, setInvitation] = useState<PairCodeReply | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
@@ -116,8 +117,9 @@ export function usePairing(): Pairing {
     }
   }
 
+  const nickname = invitation?.nickname === DEFAULT_NICKNAME ? undefined : invitation?.nickname;
   return {
-    profile,
+    profile: { nickname, startDate: invitation?.startDate, ...profile },
     invitation,
     problem,
     join,

@@ -43,7 +43,8 @@ test("Sign in keeps what was typed after a refusal", async () => {
 
   await type("Password", ana.password);
   await press("Sign in");
-  expect(await screen.findByLabelText("Your nickname")).toHaveDisplayValue("Ana");
+  await shownCode();
+  expect(screen.getByLabelText("Your nickname")).toHaveDisplayValue("Ana");
 });
 
 test("the code can be copied and shared, and the inviter moves on when it is used", async () => {
