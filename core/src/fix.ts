@@ -30,12 +30,14 @@ export function isAccurate(accuracy: number): boolean {
   return accuracy >= 0 && accuracy <= MAX_FIX_ACCURACY_M;
 }
 
+export function isWithinReach(fix: Fix, spot: HidingSpot): boolean {
+  return distanceM(fix, spot) <= spot.radiusM + fix.accuracy;
+}
+
 /** The rule that opens a note. The server decides with it; the app uses it to know when to ask. */
 export function checkFix(fix: Fix, spot: HidingSpot, now: number): FixVerdict {
   if (!isFresh(fix.fixAt, now)) return { code: "fix_stale" };
   if (!isAccurate(fix.accuracy)) return { code: "fix_inaccurate" };
-  const distance = distanceM(fix, spot);
-  return distance <= spot.radiusM + fix.accuracy
-    ? { code: "ok" }
-    : { code: "too_far", distanceM: distance };
+  if (!isWithinReach(fix, spot)) return { code: "too_far", distanceM: distanceM(fix, spot) };
+  return { code: "ok" };
 }

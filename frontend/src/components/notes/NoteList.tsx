@@ -1,0 +1,107 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useListClearance } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { Loading } from "@/components/ui/Loading";
+import { Txt } from "@/components/ui/Txt";
+import { useJournalState } from "@/hooks/useJournal";
+import { useNoteRows, type NoteRow, type NoteSide } from "@/hooks/useNoteRows";
+import { selectHasLoaded, selectPartnerName } from "@/store/view/people";
+import { colors, space } from "@/theme/tokens";
+
+import { NoteCard } from "./NoteCard";
+import { SealedEnvelope } from "./SealedEnvelope";
+
+type Props = { side: NoteSide; onHide: () => void };
+
+const show = (id: string) => (): void => router.navigate(`/note/${id}`);
+
+function rowOf(row: NoteRow, side: NoteSide): ReactElement {
+  switch (row.kind) {
+    case "heading":
+      return (
+        <Txt variant="eyebrow" tone="secondary" heading={2} style={styles.heading}>
+          {row.text}
+        </Txt>
+      );
+    case "sealed":
+      return (
+        <SealedEnvelope
+          placeName={row.note.placeName}
+          metres={row.metres}
+          onPress={show(row.key)}
+        />
+      );
+    case "readable":
+      return <NoteCard note={row.note} isMine={side === "mine"} onPress={show(row.key)} />;
+    case "draft": {
+      const { title, placeId } = row.draft;
+      return (
+        <Card style={styles.draft}>
+          <ListRow
+            icon="edit"
+            iconColor={colors.text.gold}
+            title={title || "Untitled"}
+            detail="Draft · tap to finish it"
+            onPress={() =>
+              router.navigate({ pathname: "/note/new", params: placeId ? { placeId } : {} })
+            }
+          />
+        </Card>
+      );
+    }
+  }
+}
+
+export function NoteList({ side, onHide }: Props): ReactElement {
+  const rows = useNoteRows(side);
+  const partner = useJournalState(selectPartnerName);
+  const hasLoaded = useJournalState(selectHasLoaded);
+  const clear = { paddingBottom: useListClearance() };
+
+  if (rows.length === 0) {
+    const empty =
+      side === "mine"
+        ? {
+            title: "Leave a little treasure",
+            message: `Hide a few words at a place. They open only when ${partner} is standing there.`,
+          }
+        : {
+            title: "Nothing to find yet",
+            message: `When ${partner} hides a note, its sealed envelope waits here.`,
+          };
+    return (
+      <ScrollView contentContainerStyle={[styles.empty, clear]}>
+        {hasLoaded ? (
+          <EmptyState icon="envelope" {...empty} action={{ label: "Write one", onPress: onHide }} />
+        ) : (
+          <Loading label="Fetching your notes…" />
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      key={side}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      // A new note belongs in view at the top, not scrolled away above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={clear}
+      renderItem={({ item }) => <View style={styles.row}>{rowOf(item, side)}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  heading: { paddingTop: space.sm },
+  draft: { paddingVertical: space.sm },
+  empty: { flexGrow: 1 },
+});

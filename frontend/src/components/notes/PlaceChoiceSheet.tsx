@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import type { Position } from "@date-record/core/geo";
+import { nearestFirst } from "@date-record/core/notes/finder";
+import { MAX_SEARCH_RESULTS, rankByName } from "@date-record/core/places/ranking";
+
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { TextField } from "@/components/ui/TextField";
+import { Txt } from "@/components/ui/Txt";
+import { useJournalState } from "@/hooks/useJournal";
+import { selectTable } from "@/store/view/tables";
+import { categoryColors } from "@/theme/tokens";
+import { formatDistance } from "@/utils/format";
+
+type Props = { here: Position | null; onChoose: (placeId: string) => void; onClose: () => void };
+
+export function PlaceChoiceSheet({ here, onChoose, onClose }: Props): ReactElement {
+  const table = useJournalState((state) => selectTable(state, "place"));
+  const [query, setQuery] = useState("");
+  // Rows must not swap under a finger as the fix wanders.
+  const [origin] = useState(here);
+  const saved = [...table.values()].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
+  const matches = query.trim()
+    ? rankByName(query, origin, saved).map((item) => ({ item, metres: item.distanceM }))
+    : nearestFirst(saved, origin).slice(0, MAX_SEARCH_RESULTS);
+
+  return (
+    <Sheet open title="Your places" onClose={onClose}>
+      {saved.length > 0 && (
+        <TextField
+          label="Search by name"
+          value={query}
+          onChangeText={setQuery}
+          autoCorrect={false}
+        />
+      )}
+      <View>
+        {matches.map(({ item: { id, name, category }, metres }) => (
+          <ListRow
+            key={id}
+            icon={category}
+            iconColor={categoryColors[category]}
+            title={name}
+            detail={metres === null ? undefined : formatDistance(metres)}
+            onPress={() => id && onChoose(id)}
+          />
+        ))}
+      </View>
+      {matches.length === 0 && (
+        <Txt tone="secondary" centered>
+          {saved.length > 0
+            ? "None of your places has that name."
+            : "No places yet. Record a memory to save one, or hide this note right here."}
+        </Txt>
+      )}
+    </Sheet>
+  );
+}
