@@ -53,14 +53,9 @@ function withProfile(jpeg: Buffer, profile: Buffer | undefined): Buffer {
 }
 
 async function copiesOfHeic(path: string, image: Metadata): Promise<Copies> {
-  const pixels = await decodeHeic(path, image.pagePrimary ?? 0);
-  if (!pixels) throw damagedImage();
-  const { width, height, data } = pixels;
-  const jpeg = await shrunk(sharp(data, { raw: { width, height, channels: 4 } }), LONG_SIDE.full)
-    .jpeg({ quality: 100, chromaSubsampling: "4:4:4" })
-    .toBuffer();
-  // Handing the pixels to a value that nothing keeps frees them at the next minor collection.
-  structuredClone(data.buffer, { transfer: [data.buffer as ArrayBuffer] });
+  const decoded = await decodeHeic(path, image.pagePrimary ?? 0, LONG_SIDE.full);
+  if (!decoded) throw damagedImage();
+  const { width, height, jpeg } = decoded;
   // An iPhone's pixels are Display P3, which looks dull when taken for sRGB.
   return { width, height, ...(await copiesOf(withProfile(jpeg, image.icc))) };
 }

@@ -1,10 +1,10 @@
-// Plain JavaScript, so that a worker thread can load it with no TypeScript loader.
+// Decodes one HEIC image and sends it back shrunk. Plain JavaScript, so it needs no loader.
 import { readFile } from "node:fs/promises";
-import { parentPort, workerData } from "node:worker_threads";
 
 import decode from "heic-decode";
+import sharp from "sharp";
 
-const { path, page, maxPixels } = workerData;
+const { path, page, maxPixels, longSide } = JSON.parse(process.argv[2]);
 
 /** Null when the file cannot be decoded. Any other failure is the server's and is thrown. */
 async function pixelsOf(buffer) {
@@ -16,5 +16,14 @@ async function pixelsOf(buffer) {
   }
 }
 
+async function shrunk({ width, height, data }) {
+  const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
+    .flatten({ background: "white" })
+    .resize(longSide, longSide, { fit: "inside", withoutEnlargement: true })
+    .jpeg({ quality: 100, chromaSubsampling: "4:4:4", optimiseCoding: false })
+    .toBuffer();
+  return { width, height, jpeg };
+}
+
 const pixels = await pixelsOf(await readFile(path));
-parentPort.postMessage(pixels, pixels ? [pixels.data.buffer] : []);
+process.send({ image: pixels && (await shrunk(pixels)) });

@@ -133,6 +133,38 @@ test("too many pixels are refused from the header alone", async () => {
   });
 });
 
+describe("HEIC", () => {
+  const fixture = (name) => readFileSync(new URL(`fixtures/${name}.heic`, import.meta.url));
+
+  test("is turned once, keeps its colours and gives its time and position", async () => {
+    const reply = await send(fixture("turned-p3"));
+    expect(reply.body.photo).toMatchObject({
+      width: 3024,
+      height: 4032,
+      takenAt: "2027-03-31T22:30:00",
+      lat: -34.6,
+      lon: -58.5,
+    });
+    const thumb = await copyOf(reply);
+    await expectNoMetadata(thumb);
+    expect(await colourAt(thumb, 350, 10)).toEqual(near([0, 0, 0]));
+    expect(await colourAt(thumb, 10, 10)).toEqual(near([200, 40, 40]));
+  });
+
+  test("is refused when cut off or scrambled", async () => {
+    const whole = fixture("turned-p3");
+    const scrambled = Buffer.from(whole).fill(0xff, whole.indexOf("mdat") + 4);
+    for (const bytes of [whole.subarray(0, 100), whole.subarray(0, -50), scrambled]) {
+      expect(outcome(await send(bytes))).toBe("415 unsupported_image");
+    }
+  });
+
+  test("is refused past 51 megapixels", async () => {
+    const { error } = (await send(fixture("52-megapixels"))).body;
+    expect(error).toEqual({ code: "too_large", message: expect.stringContaining("51 megapixels") });
+  });
+});
+
 const photosDir = realData("photos");
 if (photosDir) {
   describe("real camera files", () => {
@@ -158,12 +190,5 @@ if (photosDir) {
         expect(served.width / served.height).toBeCloseTo(width / height, 2);
       },
     );
-
-    test("a cut-off HEIC is refused as damaged", async () => {
-      for (const length of [100, 400_000]) {
-        const reply = await send(read("iphone11-west-offset.heic").subarray(0, length));
-        expect(outcome(reply)).toBe("415 unsupported_image");
-      }
-    });
   });
 }
