@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 // Node loads this file without a bundler, so it cannot import the theme: this is `colors.screen.bottom`.
 const BACKGROUND = "#151318";
+const SEAL = "./assets/seal.png";
 const APP_ID = "app.daterecord.couple";
 
 const config: ExpoConfig = {
@@ -9,12 +10,14 @@ const config: ExpoConfig = {
   slug: "couple-date-record",
   scheme: "daterecord",
   version: "0.1.0",
+  icon: "./assets/icon.png",
   orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: BACKGROUND,
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: SEAL, backgroundColor: BACKGROUND },
     permissions: [
       "android.permission.POST_NOTIFICATIONS",
       // Without it Android blanks the coordinates in a picked photo.
@@ -25,15 +28,15 @@ const config: ExpoConfig = {
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
-  web: { output: "single", bundler: "metro", themeColor: BACKGROUND },
+  web: { output: "single", bundler: "metro", themeColor: BACKGROUND, favicon: "./assets/icon.png" },
   experiments: { typedRoutes: true },
   // Each `false` removes a permission that the plugin would otherwise ask for.
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-localization",
     "expo-background-task",
     "@react-native-community/datetimepicker",
-    ["expo-splash-screen", { backgroundColor: BACKGROUND }],
+    ["expo-splash-screen", { image: SEAL, imageWidth: 180, backgroundColor: BACKGROUND }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-location",

@@ -15,7 +15,7 @@ export default function SignInRoute(): ReactElement {
     <AccountScreen
       pageTitle="Sign in"
       title="Date Record"
-      message="The places you went, kept for just the two of you."
+      message="Your places, for just the two of you."
     >
       {wasRevoked && (
         <Banner

@@ -10,7 +10,7 @@ export default function SignUpRoute(): ReactElement {
     <AccountScreen
       pageTitle="Sign up"
       title="Start your journal"
-      message="You each make an account, then pair with a code."
+      message="An account each, then pair with a code."
     >
       <AccountForm purpose="signUp" />
       <Button

@@ -65,6 +65,16 @@ test("offline, the strip counts unsent work and signing out asks first", async (
   expect(await ben.records("place")).toMatchObject([PLACE]);
 });
 
+test("online, the strip shows only for work that is slow to go out", async () => {
+  const { journal, switches } = await renderPairedApp();
+  Object.assign(switches, { delayMs: 4000, only: ({ method }) => method === "POST" });
+  await act(() => journal.space().save({ edits: [creation("place", randomUUID(), PLACE)] }));
+  expect(screen.queryByText(/to be sent/)).toBeNull();
+
+  await screen.findByText("1 change waits to be sent.");
+  await waitFor(() => expect(screen.queryByText(/to be sent/)).toBeNull());
+});
+
 test("a refused change keeps its words to copy, until they are discarded", async () => {
   const { journal } = await renderPairedApp();
   const orphan = { placeId: randomUUID(), visitDate: "2027-01-05", text: "Window seat." };

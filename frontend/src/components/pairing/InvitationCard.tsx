@@ -17,7 +17,7 @@ import { formatInstant } from "@/utils/format";
 type Props = { invitation: PairCodeReply | null; problem: string | null; onRetry: () => void };
 
 /** Sized from the screen, so that six of the widest letters still fit on one line. */
-const CODE_SIZE_PER_WIDTH = 0.105;
+const CODE_SIZE_PER_WIDTH = 0.095;
 
 export function InvitationCard({ invitation, problem, onRetry }: Props): ReactElement {
   const fontSize = useColumnWidth() * CODE_SIZE_PER_WIDTH;
@@ -73,7 +73,7 @@ export function InvitationCard({ invitation, problem, onRetry }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  code: { letterSpacing: 5, lineHeight: 56 },
+  code: { letterSpacing: 4, lineHeight: 56 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   button: { flexGrow: 1 },
 });

@@ -46,21 +46,7 @@ export function TabBar({ state, descriptors, navigation, insets }: Props): React
               onPress={open}
               style={styles.tab}
             >
-              <View>
-                {tabBarIcon?.({ focused, color: colors.text[tone], size: 24 })}
-                {tabBarBadge ? (
-                  <View style={styles.badge}>
-                    <Txt
-                      variant="caption"
-                      tone="onAccent"
-                      allowFontScaling={false}
-                      style={styles.label}
-                    >
-                      {tabBarBadge}
-                    </Txt>
-                  </View>
-                ) : null}
-              </View>
+              {tabBarIcon?.({ focused, color: colors.text[tone], size: 24 })}
               <Txt
                 variant="caption"
                 tone={tone}
@@ -70,6 +56,18 @@ export function TabBar({ state, descriptors, navigation, insets }: Props): React
               >
                 {title}
               </Txt>
+              {tabBarBadge ? (
+                <View style={styles.badge}>
+                  <Txt
+                    variant="caption"
+                    tone="onAccent"
+                    allowFontScaling={false}
+                    style={styles.label}
+                  >
+                    {tabBarBadge}
+                  </Txt>
+                </View>
+              ) : null}
             </Press>
           );
         })}
@@ -99,8 +97,8 @@ const styles = StyleSheet.create({
   label: { fontSize: 11 },
   badge: {
     position: "absolute",
-    top: -4,
-    left: 15,
+    top: 2,
+    left: "54%",
     minWidth: 16,
     alignItems: "center",
     paddingHorizontal: space.xs,

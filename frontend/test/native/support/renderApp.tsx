@@ -19,7 +19,9 @@ process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
 configure({ asyncUtilTimeout: 10_000 });
 
 export const STAND_IN_URL = process.env.STAND_IN_URL;
-const ROUTES = join(__dirname, "../../../src/app");
+const routes = getMockContext(join(__dirname, "../../../src/app"));
+// Loaded up front: on a cold cache, compiling them would use up the first test's time.
+routes.keys().forEach((file) => routes(file));
 
 let running = null;
 
@@ -57,7 +59,7 @@ export async function renderApp({ url = "/", user = undefined, prepare = undefin
   }
 
   // Not `renderRouter`: it turns on fake timers, and the real backend lives in real time.
-  render(<ExpoRoot context={getMockContext(ROUTES)} location={url} />);
+  render(<ExpoRoot context={routes} location={url} />);
   await screen.findAllByRole("heading");
 
   return {
