@@ -4,8 +4,9 @@ import { DESCRIPTIONS } from "@date-record/core/records/descriptions";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { change, newCouple, outcome, verdict } from "./support/client";
+import { upload } from "./support/photos";
 import { CAFE, createMemory, DINNER, QUESTION, SPECIAL_DAY } from "./support/samples";
-import { serverForFile } from "./support/server";
+import { filesNamed, serverForFile } from "./support/server";
 
 const server = serverForFile();
 let ana, ben;
@@ -171,6 +172,18 @@ describe("deleting", () => {
     expect(await server.dump()).not.toMatch(/Pastel|Bring wine/);
     expect(verdict(await ben.put("entry", entryId, DINNER))).toBe("gone");
     expect(verdict(await ben.put("comment", randomUUID(), { entryId, text: "Hm" }))).toBe("gone");
+  });
+
+  test("a memory takes its photos, and the cover with them", async () => {
+    const { memoryId } = await createMemory(ana);
+    const { id } = (await upload(ana, { memoryId, position: 0 })).body.photo;
+    expect(verdict(await ben.put("couple", ben.coupleId, { albumCoverPhotoId: id }))).toBe(
+      "applied",
+    );
+    await ana.remove("memory", memoryId);
+    expect(await ben.record(id)).toEqual({ type: "photo", id, deleted: true });
+    expect((await ben.record(ben.coupleId)).albumCoverPhotoId).toBeNull();
+    expect(await filesNamed(server, id)).toEqual([]);
   });
 
   test("a place goes only without memories, taking its ratings and leaving its entries", async () => {
