@@ -10,7 +10,7 @@ import { startNoteOpener, type NoteOpener, type OpeningTrouble } from "@/store/a
 import { formatDistance } from "@/utils/format";
 
 import { useIsInView } from "./useIsInView";
-import { useJournalState, useSpace } from "./useJournal";
+import { useJournal, useJournalState, useSpace } from "./useJournal";
 import { useWhereabouts, type Whereabouts } from "./useWhereabouts";
 
 export interface Course {
@@ -29,6 +29,7 @@ export interface NoteFinder {
 
 function useOpener(note: Note, fix: Fix | null): Pick<NoteFinder, "trouble" | "retry"> {
   const space = useSpace();
+  const { sync } = useJournal();
   const isInView = useIsInView();
   const link = useJournalState((state) => state.link);
   // A note never moves, so a copy that a later sync brings need not restart anything.
@@ -44,6 +45,11 @@ function useOpener(note: Note, fix: Fix | null): Pick<NoteFinder, "trouble" | "r
   }, [space, target, isInView, link]);
 
   useEffect(() => opener.current?.offer(fix), [fix, isInView, link]);
+
+  // The list still has it, so this device has missed a sync.
+  useEffect(() => {
+    if (trouble === "gone") void sync();
+  }, [trouble, sync]);
 
   return { trouble, retry: () => opener.current?.retry() };
 }

@@ -38,7 +38,8 @@ function Half({ side, progress }: Props & { side: -1 | 1 }): ReactElement {
   });
   return (
     <Animated.View style={[styles.half, side < 0 ? styles.left : styles.right, parting]}>
-      <WaxSeal size={SEAL} />
+      {/* Not the heart, which would be left broken in two. */}
+      <WaxSeal size={SEAL} emblem="pin" />
     </Animated.View>
   );
 }

@@ -28,7 +28,7 @@ function guidance(course: Course | null, radiusM: number): [headline: string, ad
   const cheer = course.metres <= CLOSE_RADII * radiusM ? "So close! Keep going" : "Head";
   return [
     `You're ${formatDistance(course.metres)} away.`,
-    `${cheer} ${compassPoint(course.bearing)}. It opens by itself when you arrive.`,
+    `${cheer} ${compassPoint(course.bearing)}.\nIt opens by itself when you arrive.`,
   ];
 }
 
@@ -92,7 +92,7 @@ export function Finder({ note }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  finder: { gap: space.xl, paddingTop: space.lg },
+  finder: { gap: space.xxl, paddingTop: space.xxl },
   words: { gap: space.sm },
   rule: { alignSelf: "center" },
 });

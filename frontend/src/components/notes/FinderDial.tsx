@@ -4,6 +4,7 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 
 import { closeness } from "@date-record/core/notes/finder";
 
+import { useColumnWidth } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { WaxSeal } from "@/components/ui/WaxSeal";
 import type { Course } from "@/hooks/useNoteFinder";
@@ -27,7 +28,7 @@ const DOTS = 72;
 /** The distance inside a ring that fills, and a face that warms, as the note comes nearer. */
 export function FinderDial({ course, radiusM, isListening, compact }: Props): ReactElement {
   const walk = course && !course.hasArrived ? course : null;
-  const width = compact && !walk ? 232 : 300;
+  const width = Math.min(compact && !walk ? 232 : 330, useColumnWidth() - space.gutter);
   const centre = width / 2;
   const rim = centre - size.target / 2;
   const face = rim - space.xxl - space.xs;
@@ -91,7 +92,7 @@ export function FinderDial({ course, radiusM, isListening, compact }: Props): Re
           </Txt>
         </View>
       ) : (
-        <WaxSeal size={face} />
+        <WaxSeal size={face} emblem="pin" />
       )}
       {walk && <Needle bearing={walk.bearing} />}
     </View>

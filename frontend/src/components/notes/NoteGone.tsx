@@ -8,7 +8,7 @@ export function NoteGone(): ReactElement {
     <EmptyState
       icon="envelopeOpen"
       title="This note is gone"
-      message="It was deleted before it was opened. Perhaps another will turn up."
+      message="It was taken back before it was opened. Perhaps another will turn up."
       action={{ label: "Back to Notes", onPress: () => router.dismissTo("/notes") }}
     />
   );

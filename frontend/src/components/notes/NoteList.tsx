@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -85,14 +84,12 @@ export function NoteList({ side, onHide }: Props): ReactElement {
       </ScrollView>
     );
   }
+  // Not a recycling list: once sorted by distance, its rows would be read out in the old order.
   return (
-    <FlashList
+    <FlatList
       key={side}
       data={rows}
       keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      // A new note belongs in view at the top, not scrolled away above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={clear}
       renderItem={({ item }) => <View style={styles.row}>{rowOf(item, side)}</View>}
     />

@@ -26,13 +26,13 @@ export function SealedEnvelope({ placeName, metres, onPress }: Props): ReactElem
         <Svg width="100%" height={FLAP} viewBox={`0 0 350 ${FLAP}`} preserveAspectRatio="none">
           <Path
             d={`M-2 -2V4L175 ${FLAP - 1}L352 4V-2z`}
-            fill={colors.screen.top}
+            fill={colors.accent.wash}
             stroke={colors.line.emphasis}
             strokeWidth={1.5}
           />
         </Svg>
       </View>
-      <WaxSeal size={SEAL} />
+      <WaxSeal size={SEAL} emblem="pin" />
       <Txt variant="cardTitle" centered>
         {placeName}
       </Txt>

@@ -47,7 +47,7 @@ export function locationTrouble({ status, allow, restart }: Whereabouts): Troubl
       return {
         icon: "locate",
         title: "Notes need your location",
-        message: "It's used only while this screen is open, and nobody sees where you go.",
+        message: "It's used only while this screen is open, and your route is never stored.",
         action: { label: "Allow location", onPress: allow },
       };
     case "denied":
