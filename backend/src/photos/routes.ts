@@ -11,6 +11,9 @@ import { FORM_LIMITS, readPhotoForm } from "./form";
 import { IncomingPhoto } from "./incoming";
 import { uploadPhoto } from "./upload";
 
+/** A phone that loses its signal never closes the connection, and its half file would stay. */
+const GIVE_UP_ON_SILENCE_MS = 5 * 60 * 1000;
+
 const downloadSchema = {
   params: z.object({ id: z.string() }),
   querystring: z.object({ size: z.enum(["thumb", "full"]).default("full") }),
@@ -23,6 +26,7 @@ export async function photoRoutes(app: Api, services: Services): Promise<void> {
   );
 
   app.post("/photos", async (request) => {
+    request.raw.setTimeout(GIVE_UP_ON_SILENCE_MS);
     try {
       const { id, fields } = await uploadPhoto(
         services,

@@ -64,18 +64,18 @@ export class Catalogue {
     this.#path = cataloguePath(dataDir);
   }
 
-  /** Runs `use` on one snapshot, whatever an import commits meanwhile. */
-  read<T>(use: (view: CatalogueView) => T): T {
+  /** Runs `work` on one snapshot, whatever an import commits meanwhile. */
+  read<T>(work: (view: CatalogueView) => T): T {
     const inode = statSync(this.#path, { throwIfNoEntry: false })?.ino;
     if (inode !== this.#open?.inode) this.close();
-    if (inode === undefined) return use(NOTHING_IMPORTED);
+    if (inode === undefined) return work(NOTHING_IMPORTED);
 
     const open = (this.#open ??= { db: new Sqlite(this.#path, { readonly: true }), inode });
     // The tables appear only when the first import commits.
     if (!open.view && open.db.prepare("SELECT 1 FROM sqlite_schema").get()) {
       open.view = viewOf(open.db);
     }
-    return open.db.transaction(use)(open.view ?? NOTHING_IMPORTED);
+    return open.db.transaction(work)(open.view ?? NOTHING_IMPORTED);
   }
 
   close(): void {

@@ -1,7 +1,6 @@
 // Accents of Latin, Greek and Cyrillic, optional Hebrew and Arabic vowel points, and invisible
 // characters. Marks that spell a different word, as in Thai, Hindi or kana, are kept.
 const IGNORED =
-  // eslint-disable-next-line no-misleading-character-class
   /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f]/g;
 
 /** Letters whose accent Unicode does not split off, and the quotes that phone keyboards curl. */
