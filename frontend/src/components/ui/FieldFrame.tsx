@@ -7,6 +7,8 @@ import { Txt } from "./Txt";
 
 type Props = {
   label: string;
+  /** The label is a question put to the user, so it is set as the main text. */
+  asks?: boolean;
   children: ReactNode;
   hint?: string;
   error?: string | null;
@@ -19,6 +21,7 @@ type Props = {
 /** A field's label above it, and its hint or error below. */
 export function FieldFrame({
   label,
+  asks,
   children,
   hint,
   error,
@@ -27,7 +30,7 @@ export function FieldFrame({
 }: Props): ReactElement {
   return (
     <View style={styles.frame}>
-      <Txt variant="label" tone="secondary">
+      <Txt variant={asks ? "strong" : "label"} tone={asks ? "main" : "secondary"}>
         {label}
       </Txt>
       {children}

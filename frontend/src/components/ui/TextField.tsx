@@ -11,6 +11,8 @@ import { Txt } from "./Txt";
 // No `maxLength`: it counts UTF-16 units and drops the end of pasted text without a word.
 type Props = Omit<TextInputProps, "maxLength" | "value"> & {
   label: string;
+  /** See `FieldFrame`. */
+  asks?: boolean;
   value: string;
   hint?: string;
   error?: string | null;
@@ -26,6 +28,7 @@ const COUNTER_FROM = 0.75;
 
 export function TextField({
   label,
+  asks,
   hint,
   error,
   limit = Infinity,
@@ -42,6 +45,7 @@ export function TextField({
   return (
     <FieldFrame
       label={label}
+      asks={asks}
       hint={hint}
       error={problem}
       messageId={messageId}
