@@ -55,3 +55,6 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
 }));
 jest.mock("@/services/serverAddress", () => ({ serverAddress: () => process.env.STAND_IN_URL }));
+
+// Node's FormData would turn a phone's `{uri}` file part into text.
+globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;
