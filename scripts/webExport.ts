@@ -8,7 +8,10 @@ const SOURCES = [
   "package-lock.json",
   "core/src",
   "frontend/app.config.ts",
+  "frontend/assets",
+  "frontend/babel.config.js",
   "frontend/index.ts",
+  "frontend/metro.config.js",
   "frontend/public",
   "frontend/src",
 ];
