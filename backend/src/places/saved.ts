@@ -16,5 +16,8 @@ const selectPlaces = statement((sql, { coupleId }: { coupleId: string }) =>
 
 export async function savedPlaces(sql: Sql, coupleId: string): Promise<PlaceCandidate[]> {
   const rows = await selectPlaces(sql, { coupleId });
-  return rows.map(({ id, fields }) => ({ ...(JSON.parse(fields) as PlaceCandidate), id }));
+  return rows.map(({ id, fields }) => {
+    const { name, category, lat, lon, sourceRef } = JSON.parse(fields) as PlaceCandidate;
+    return { id, name, category, lat, lon, sourceRef };
+  });
 }

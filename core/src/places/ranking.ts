@@ -1,7 +1,7 @@
 import type { PlaceSuggestion } from "../api/replies";
 import { distanceM, type Position } from "../geo";
 import type { Category } from "../records/fields";
-import { isSamePlace, type PlaceIdentity } from "./samePlace";
+import { isSamePlace, SAME_PLACE_WITHIN_M, type PlaceIdentity } from "./samePlace";
 import { searchText } from "./searchText";
 
 export const NEARBY_RADIUS_M = 300;
@@ -24,11 +24,19 @@ interface Hit {
 
 const RANK = { wholeName: 0, partOfName: 1 } as const;
 
-const savedTwin = (
+/** A little more than 50 m. Comparing latitudes first spares most pairs the trigonometry. */
+const TWIN_LATITUDE_GAP = SAME_PLACE_WITHIN_M / 100_000;
+
+function savedTwin(
   place: PlaceCandidate,
   saved: readonly PlaceCandidate[],
-): PlaceCandidate | undefined =>
-  saved.find((own) => (place.id ? own.id === place.id : isSamePlace(own, place)));
+): PlaceCandidate | undefined {
+  const { id, lat, sourceRef } = place;
+  if (id) return saved.find((own) => own.id === id);
+  const mayBeTwin = (own: PlaceCandidate): boolean =>
+    Math.abs(own.lat - lat) <= TWIN_LATITUDE_GAP || own.sourceRef === sourceRef;
+  return saved.find((own) => mayBeTwin(own) && isSamePlace(own, place));
+}
 
 const isListed = (place: PlaceCandidate, listed: readonly PlaceCandidate[]): boolean =>
   listed.some((other) =>

@@ -47,6 +47,17 @@ describe("nearby", () => {
     expect(found.map(({ id, sourceRef }) => id ?? sourceRef)).toEqual(["b", "node/3", "a"]);
   });
 
+  test.each([
+    [49.9, 1],
+    [50.1, 2],
+  ])("a saved namesake %f m away leaves %i in the list", (metres, count) => {
+    const mapped = place("Brisa", 0, { sourceRef: "node/1" });
+    expect(rankNearby(HERE, [place("Brisa", metres, { id: "a" })], [mapped])).toHaveLength(count);
+    expect(rankByName("bri", HERE, [place("Brisa", metres, { id: "a" })], [mapped])[0].id).toBe(
+      count === 1 ? "a" : undefined,
+    );
+  });
+
   test("a place mapped as both a point and a building is listed once", () => {
     const twins = [
       place("Brisa", 9, { sourceRef: "way/1" }),
