@@ -1,6 +1,7 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { FlatList, ScrollView, StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -57,6 +58,14 @@ function rowOf(row: NoteRow, side: NoteSide): ReactElement {
   }
 }
 
+// The list stays mounted behind a note, and must not slow its opening by redrawing every row.
+const Row = memo(
+  function Row({ row, side }: { row: NoteRow; side: NoteSide }): ReactElement {
+    return <View style={styles.row}>{rowOf(row, side)}</View>;
+  },
+  (before, after) => shallowEqual(before.row, after.row),
+);
+
 export function NoteList({ side, onHide }: Props): ReactElement {
   const rows = useNoteRows(side);
   const partner = useJournalState(selectPartnerName);
@@ -89,9 +98,10 @@ export function NoteList({ side, onHide }: Props): ReactElement {
     <FlatList
       key={side}
       data={rows}
+      windowSize={5}
       keyExtractor={(row) => row.key}
       contentContainerStyle={clear}
-      renderItem={({ item }) => <View style={styles.row}>{rowOf(item, side)}</View>}
+      renderItem={({ item }) => <Row row={item} side={side} />}
     />
   );
 }
