@@ -2,14 +2,17 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Offers Android's back button to the focused screen first. Returning false lets it leave. */
-export function useHardwareBack(onBack: () => boolean): void {
-  const isFocused = useIsFocused();
+/** While `isOn`, Android's back button calls `onBack` in place of leaving the focused screen. */
+export function useHardwareBack(isOn: boolean, onBack: () => void): void {
+  const isTaken = useIsFocused() && isOn;
   const handle = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isFocused || Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handle());
+    if (!isTaken || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handle();
+      return true;
+    });
     return () => subscription.remove();
-  }, [isFocused]);
+  }, [isTaken]);
 }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import type { Fields, WritableType } from "@date-record/core/records/fields";
 import { validateFields } from "@date-record/core/records/validate";
@@ -7,6 +7,7 @@ import { today } from "@/services/timeZone";
 import { NO_DATE, recordMemory } from "@/store/actions/memories";
 import {
   blankDraft,
+  isEmptyDraft,
   STEPS,
   withPhotos,
   withPlace,
@@ -39,8 +40,7 @@ export interface NewMemory {
   /** Also moves on to the next step. */
   choosePlace(place: ChosenPlace): void;
   next(): void;
-  /** False on the first step. */
-  stepBack(): boolean;
+  stepBack(): void;
   startOver(): void;
   save(onSaved: (memoryId: string) => void): void;
 }
@@ -53,13 +53,12 @@ function problemIn(type: WritableType, fields: Fields): string | null {
 function blockerOf(draft: MemoryDraft): string | null {
   switch (draft.step) {
     case "place":
-      if (draft.isNamingPlace) return problemIn("place", { name: draft.typedName });
-      return draft.place ? null : "Choose a place, or name one yourself.";
+      return draft.isNamingPlace ? problemIn("place", { name: draft.typedName }) : null;
     case "date":
       return draft.visitDate ? problemIn("memory", { visitDate: draft.visitDate }) : NO_DATE;
     case "questions": {
-      const problems = Object.values(draft.answers).map((answer) =>
-        problemIn("answer", { answer }),
+      const problems = draft.questions.map(({ questionKey }) =>
+        problemIn("answer", { answer: draft.answers[questionKey] }),
       );
       return problems.find(Boolean) ?? null;
     }
@@ -85,6 +84,11 @@ export function useNewMemory(placeId?: string): NewMemory {
   const saving = useSubmit();
   const index = STEPS.indexOf(draft.step);
 
+  const dropIfEmpty = useEffectEvent(() => {
+    if (isEmptyDraft(draft)) space.keepDraft(key, null);
+  });
+  useEffect(() => () => dropIfEmpty(), []);
+
   function move(patch: Partial<MemoryDraft>): void {
     setHasMoved(true);
     setWasBlocked(false);
@@ -104,10 +108,9 @@ export function useNewMemory(placeId?: string): NewMemory {
     }
   }
 
-  function stepBack(): boolean {
-    if (index === 0) return false;
-    move(draft.isNamingPlace ? { isNamingPlace: false } : { step: STEPS[index - 1] });
-    return true;
+  function stepBack(): void {
+    if (index > 0)
+      move(draft.isNamingPlace ? { isNamingPlace: false } : { step: STEPS[index - 1] });
   }
 
   return {

@@ -11,6 +11,7 @@ export function AnswerField({ question, value, onChange }: Props): ReactElement 
   return (
     <TextField
       multiline
+      asks
       label={question}
       placeholder="Your answer, if you like"
       value={value}

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import { TEXT_LIMITS } from "@date-record/core/limits";
 
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
@@ -40,12 +39,6 @@ export function PlaceStep({ form }: Props): ReactElement {
             />
           )
         }
-      />
-      <Button
-        kind="secondary"
-        icon="pin"
-        label="Name a place yourself"
-        onPress={form.startNaming}
       />
       {draft.query.trim() === "" && <OriginNotice origin={origin} photos={draft.photos} />}
       <SuggestionList typed={draft.query} origin={origin} onChoose={form.choosePlace} />

@@ -8,7 +8,10 @@ import { colors, radius, space } from "@/theme/tokens";
 type Props = { step: Step };
 
 const WORDING: Record<Step, { title: string; message?: string }> = {
-  photos: { title: "Start with photos", message: "They tell us where and when. None is fine too." },
+  photos: {
+    title: "Start with photos",
+    message: "They can fill in the place and date. Or skip them.",
+  },
   place: { title: "Where were you?" },
   date: { title: "When was it?" },
   questions: { title: "Three questions", message: "Answer the ones you like and skip the rest." },
@@ -45,8 +48,9 @@ const styles = StyleSheet.create({
     flex: 1,
     height: 4,
     borderRadius: radius.pill,
-    backgroundColor: colors.surface.raised,
+    backgroundColor: colors.line.outline,
+    opacity: 0.4,
   },
-  reached: { backgroundColor: colors.accent.icon },
+  reached: { backgroundColor: colors.accent.icon, opacity: 1 },
   words: { gap: space.xs },
 });

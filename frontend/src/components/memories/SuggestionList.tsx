@@ -71,6 +71,11 @@ export function SuggestionList({ typed, origin, onChoose }: Props): ReactElement
         {isLoading && <Loading label="Looking for places…" />}
         {!isLoading && places.length === 0 && <Txt tone="secondary">{nothing}</Txt>}
       </Card>
+      {places.some((place) => !place.id) && (
+        <Txt variant="caption" tone="faint" centered>
+          Places © OpenStreetMap contributors and GeoNames
+        </Txt>
+      )}
     </>
   );
 }

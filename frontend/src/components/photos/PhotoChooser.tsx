@@ -5,12 +5,11 @@ import { PHOTO_LIMITS } from "@date-record/core/limits";
 
 import { Banner } from "@/components/ui/Banner";
 import { Icon } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
 import { Press } from "@/components/ui/Press";
 import { Txt } from "@/components/ui/Txt";
 import type { PhotoPicking } from "@/hooks/usePhotoPicking";
 import type { PhotoFacts } from "@/store/state/work";
-import { colors, radius, space } from "@/theme/tokens";
+import { colors, radius, size, space } from "@/theme/tokens";
 
 import { PhotoGrid } from "./PhotoGrid";
 import { PhotoView } from "./PhotoView";
@@ -67,13 +66,15 @@ export function PhotoChooser({ photoIds, picking, onAdd, onRemove }: Props): Rea
                 style={styles.tile}
               />
               <UploadBadge photoId={id} style={styles.badge} />
-              <IconButton
-                disc
-                icon="close"
-                label={`Remove photo ${index + 1}`}
+              <Press
+                aria-label={`Remove photo ${index + 1}`}
                 onPress={() => onRemove(id)}
                 style={styles.remove}
-              />
+              >
+                <View style={styles.cross}>
+                  <Icon name="close" size={16} />
+                </View>
+              </Press>
             </View>
           ))}
           {addTile}
@@ -100,5 +101,18 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface.card,
   },
   badge: { position: "absolute", left: space.xs, bottom: space.xs },
-  remove: { position: "absolute", top: 2, right: 2, backgroundColor: colors.surface.scrim },
+  remove: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    width: size.target,
+    height: size.target,
+    alignItems: "flex-end",
+    padding: space.xs,
+  },
+  cross: {
+    padding: space.xs + 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface.scrim,
+  },
 });

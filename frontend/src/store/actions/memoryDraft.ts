@@ -51,6 +51,10 @@ export function blankDraft(today: PlainDate): MemoryDraft {
   };
 }
 
+/** Nothing was picked, chosen or typed, so there is nothing to come back to. */
+export const isEmptyDraft = ({ photos, place, typedName }: MemoryDraft): boolean =>
+  photos.length === 0 && !place && typedName.trim() === "";
+
 export function withPhotos(
   draft: MemoryDraft,
   photos: PhotoFacts[],
