@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import FlashMessage from "react-native-flash-message";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { ConfirmProvider } from "@/components/ui/ConfirmProvider";
 import { Glow } from "@/components/ui/Glow";
@@ -26,7 +25,8 @@ export function AppFrame({ children }: Props): ReactElement {
         </ConfirmProvider>
         {/* Takes no touches, so the header under a toast stays usable. */}
         <View aria-live="polite" style={styles.toasts}>
-          <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={Toast} />
+          {/* Its own exit animation ends by clearing the toast, even one that came meanwhile. */}
+          <FlashMessage position="top" animated={false} MessageComponent={Toast} />
         </View>
       </View>
     </GestureHandlerRootView>

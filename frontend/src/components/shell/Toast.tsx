@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from "react-native";
 import { hideMessage } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Entrance } from "@/components/ui/Entrance";
 import { Txt } from "@/components/ui/Txt";
 import { colors, radius, shadows, space } from "@/theme/tokens";
 
@@ -11,19 +12,21 @@ type Props = { message: { message: string; onPress?: () => void } };
 export function Toast({ message }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <Pressable
-      role={message.onPress ? "button" : undefined}
-      focusable={Boolean(message.onPress)}
-      onPress={() => {
-        hideMessage();
-        message.onPress?.();
-      }}
-      style={[styles.toast, { marginTop: top + space.md }]}
-    >
-      <Txt variant="label" tone="onBright" centered>
-        {message.message}
-      </Txt>
-    </Pressable>
+    <Entrance key={message.message}>
+      <Pressable
+        role={message.onPress ? "button" : undefined}
+        focusable={Boolean(message.onPress)}
+        onPress={() => {
+          hideMessage();
+          message.onPress?.();
+        }}
+        style={[styles.toast, { marginTop: top + space.md }]}
+      >
+        <Txt variant="label" tone="onBright" centered>
+          {message.message}
+        </Txt>
+      </Pressable>
+    </Entrance>
   );
 }
 
