@@ -86,3 +86,30 @@ test("the cover is the newest photo until one is chosen, and again once that is 
   await ana.remove("memory", oldest.memoryId);
   await expect(cover(page, "Middle")).toBeVisible();
 });
+
+test("a long album draws only what is in view, under another screen too, and keeps its place", async ({
+  couple: { ana },
+  openPhone,
+}) => {
+  const placeId = await ana.put("place", BRISA);
+  const record = (_, number) => {
+    const visitDate = new Date(Date.UTC(2026, 0, 1 + number)).toISOString().slice(0, 10);
+    return ana.put("memory", { placeId, visitDate, text: `Day ${number}.` });
+  };
+  await Promise.all(Array.from({ length: 120 }, record));
+  const page = await openPhone(ana);
+  await tab(page, "Album").click();
+  const day = (number) => page.getByRole("link").filter({ hasText: `Day ${number}.` });
+  await day(119).hover();
+  await page.mouse.wheel(0, 2400);
+  await expect(day(99)).toBeInViewport();
+
+  for (let visit = 0; visit < 2; visit += 1) {
+    await day(99).click({ delay: 200 });
+    await expect(page.getByText("Recorded by you")).toBeVisible();
+    await button(page, "Back").click();
+    await expect(day(99)).toBeInViewport();
+    await expect(day(99)).toHaveCSS("opacity", "1");
+  }
+  expect(await page.getByRole("link", { includeHidden: true }).count()).toBeLessThan(30);
+});

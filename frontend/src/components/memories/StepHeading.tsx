@@ -10,7 +10,7 @@ type Props = { step: Step };
 const WORDING: Record<Step, { title: string; message?: string }> = {
   photos: {
     title: "Start with photos",
-    message: "They can fill in the place and date. Or skip them.",
+    message: "They can fill in the place and the date for you.",
   },
   place: { title: "Where were you?" },
   date: { title: "When was it?" },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import {
   Platform,
   Pressable,
@@ -32,6 +32,11 @@ export function Press({ onPress, role = "button", style, ...rest }: Props): Reac
     opacity: 1 - depth.get() * (1 - motion.pressedOpacity),
     transform: [{ scale: 1 - depth.get() * shrink }],
   }));
+
+  // Hiding stops the spring midway, which would leave the control pressed when it shows again.
+  useEffect(() => {
+    depth.set(0);
+  }, [depth]);
 
   // react-native-web answers the space bar on buttons only.
   const spaceBar = Platform.OS === "web" &&
