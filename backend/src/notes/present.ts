@@ -28,7 +28,8 @@ export function presentNote(record: StoredRecord, viewerId: string): Note {
   };
   if (!mayReadNote(record, viewerId)) return locked;
   const { title, body, photoId, openedAt } = note;
-  return { ...locked, title, body, photoId, openedAt };
+  const readable = { ...locked, title, body, photoId, openedAt };
+  return record.audienceId === null ? readable : { ...readable, awaitsPhoto: true };
 }
 
 /** Whether this user may have the note's words and photo. */

@@ -51,6 +51,8 @@ export interface ReadableNote extends LockedNote {
   body: string;
   photoId: string | null;
   openedAt: Instant | null;
+  /** Present until its photo is stored. Meanwhile only its author has the note. */
+  awaitsPhoto?: true;
 }
 
 export type Note = LockedNote | ReadableNote;

@@ -72,9 +72,9 @@ export function createPhotoLibrary(scope: Scope): PhotoLibrary {
     unsentUri: (id) => files.uri(unsentPhotoPath(scope.owner, id)),
     async fetchNotePhotos() {
       for (const note of selectCached(scope.state(), "note").values()) {
-        const id = isReadable(note) ? note.photoId : null;
+        const id = isReadable(note) && !note.awaitsPhoto ? note.photoId : null;
         if (!id || notePhotosHere.has(id)) continue;
-        // A photo still on its way up answers 404; the next sync asks again.
+        // After a failure, the next sync asks again.
         await uri(id, "full").then(() => notePhotosHere.add(id), ignore);
       }
     },

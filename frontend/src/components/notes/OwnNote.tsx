@@ -21,8 +21,10 @@ type Props = { note: ReadableNote };
 const MEANINGS: Record<NoteStage, (partner: string) => string> = {
   unsent: (partner) => `Saved on this device. ${partner} can look for it once it has been sent.`,
   photoFailed: (partner) => `${partner} can't see this note until its photo is up.`,
+  photoElsewhere: (partner) =>
+    `${partner} can't see this note yet. Open the app on the device you wrote it on, to send its photo.`,
   hidden: (partner) => `Sealed until ${partner} gets there.`,
-  deleting: (partner) => `${partner} can still open it until you're back online.`,
+  deleting: (partner) => `It goes once you're back online, unless ${partner} opens it first.`,
   opened: (partner) => `${partner} went there and found it.`,
 };
 
@@ -40,7 +42,7 @@ export function OwnNote({ note }: Props): ReactElement {
         </Txt>
       </View>
       {note.photoId ? <UploadFailure photoId={note.photoId} /> : null}
-      <Letter note={note} />
+      <Letter note={stage === "photoElsewhere" ? { ...note, photoId: null } : note} />
       {stage !== "opened" && stage !== "deleting" && (
         <DeleteNoteButton note={note} onDeleted={goBack} />
       )}

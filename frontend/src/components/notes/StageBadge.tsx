@@ -14,6 +14,7 @@ type Props = { note: ReadableNote; style?: StyleProp<ViewStyle> };
 const BADGES = {
   unsent: { label: "Not hidden yet", icon: "clock", tone: "gold" },
   photoFailed: { label: "Photo failed", icon: "warning", tone: "accent" },
+  photoElsewhere: { label: "Waiting for its photo", icon: "clock", tone: "gold" },
   hidden: { label: "Hidden", icon: "lock", tone: "secondary" },
   deleting: { label: "Delete pending", icon: "trash", tone: "gold" },
   opened: { label: "Opened", icon: "envelopeOpen", tone: "success" },

@@ -27,13 +27,15 @@ export const selectWaitingNoteCount = (state: JournalState): number =>
   selectNoteLists(state).waiting.length;
 
 /** Where a note stands, for its author. The partner can find it from `hidden` on. */
-export type NoteStage = "unsent" | "photoFailed" | "hidden" | "deleting" | "opened";
+export type NoteStage =
+  "unsent" | "photoFailed" | "photoElsewhere" | "hidden" | "deleting" | "opened";
 
 export function selectNoteStage(state: JournalState, note: ReadableNote): NoteStage {
   if (note.status === "opened") return "opened";
   if (selectIsBeingDeleted(state, note.id)) return "deleting";
   if (note.photoId && selectUploadState(state, note.photoId) === "failed") return "photoFailed";
-  return selectIsPending(state, note.id) ? "unsent" : "hidden";
+  if (selectIsPending(state, note.id)) return "unsent";
+  return note.awaitsPhoto ? "photoElsewhere" : "hidden";
 }
 
 export interface NoteDraft {
