@@ -14,13 +14,17 @@ export interface Save {
   draft?: string;
 }
 
-function stamp({ owner, device }: Scope, edit: Edit): QueuedChange {
-  const editedAt = new Date(device.clock.now()).toISOString();
+function stamp({ owner, device, api }: Scope, edit: Edit): QueuedChange {
+  const now = device.clock.now();
+  const editedAt = new Date(now).toISOString();
   const change = { ...edit, changeId: device.newId(), editedAt };
   if (!edit.preview) return change;
   const { authorField } = DESCRIPTIONS[edit.type];
   const author = authorField && { [authorField]: owner.userId };
-  return { ...change, preview: { coupleId: owner.coupleId, ...author, ...edit.preview } };
+  // On the server's clock, like the records that it is listed among.
+  const createdAt = new Date(now + api.clockOffsetMs()).toISOString();
+  const preview = { coupleId: owner.coupleId, createdAt, ...author, ...edit.preview };
+  return { ...change, preview };
 }
 
 /** Queues one tap's worth of work, all of it or none. */

@@ -1,11 +1,17 @@
 import type { Change, ChangeRefusal } from "@date-record/core/api/sync";
+import { UNNAMED_SPOT } from "@date-record/core/records/types";
 
 import type { Outbox } from "../outbox";
 import type { Scope } from "../scope";
 import { aliasLearned } from "../state/cache";
 import type { JournalState } from "../state/store";
 import { delivered, type QueuedChange } from "../state/work";
-import { selectUndeliveredChanges, selectUploadState, typedText } from "../view/queue";
+import {
+  selectIsBeingDeleted,
+  selectUndeliveredChanges,
+  selectUploadState,
+  typedText,
+} from "../view/queue";
 
 // Well inside the server's limits even when every change is as long as it may be.
 const CHANGES_PER_PUSH = 200;
@@ -38,10 +44,23 @@ const toWire = ({ changeId, op, type, id, editedAt, fields }: QueuedChange): Cha
 });
 
 /** A delete beats an edit, so those refusals need no telling, unless new words would be lost. */
-function needsTelling(change: QueuedChange, { code }: ChangeRefusal): boolean {
+function needsTelling(state: JournalState, change: QueuedChange, { code }: ChangeRefusal): boolean {
   if (code !== "gone" && code !== "not_found") return true;
+  if (selectIsBeingDeleted(state, change.id)) return false;
   const isEdit = change.preview === undefined;
   return typedText(change) !== "" && !(isEdit && code === "gone");
+}
+
+/** A note whose place was deleted on the way keeps its pin, so its words and photo aren't lost. */
+function withoutPlace(scope: Scope, change: QueuedChange): QueuedChange | null {
+  const { type, fields, preview } = change;
+  if (type !== "note" || !fields?.placeId || !preview) return null;
+  return {
+    ...change,
+    changeId: scope.device.newId(),
+    fields: { ...fields, placeId: null, lat: preview.lat, lon: preview.lon },
+    preview: { ...preview, placeName: UNNAMED_SPOT },
+  };
 }
 
 /** Sends the queue in order. A refused change is set aside and holds up nothing. */
@@ -60,7 +79,7 @@ export async function push(scope: Scope, outbox: Outbox): Promise<void> {
     const refusals = new Map<string, ChangeRefusal>();
     changes.forEach((change, index) => {
       const { id, error } = results[index]!;
-      if (error && needsTelling(change, error)) refusals.set(change.changeId, error);
+      if (error && needsTelling(scope.state(), change, error)) refusals.set(change.changeId, error);
       if (!error && id !== change.id)
         scope.dispatch(aliasLearned({ sent: change.id, lasting: id }));
     });
@@ -68,7 +87,8 @@ export async function push(scope: Scope, outbox: Outbox): Promise<void> {
     await outbox.revise({
       change(change) {
         const refusal = refusals.get(change.changeId);
-        return refusal ? { ...change, refusal } : change;
+        if (!refusal) return change;
+        return (refusal.code === "gone" && withoutPlace(scope, change)) || { ...change, refusal };
       },
     });
   }
