@@ -33,7 +33,7 @@ const WRONG_TIME = {
   icon: "clock",
   title: "Your position has the wrong time",
   message: isBrowser
-    ? "The browser gave an old or misdated position. If you set it by hand, set it again."
+    ? "The browser gave an old or misdated position. One set in DevTools keeps the time it was typed, so change its last digit now."
     : "Your phone gave an old or misdated position. Turn location off and on, and check the date and time.",
 } as const;
 
