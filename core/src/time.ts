@@ -14,3 +14,27 @@ export function plainDateAt(epochMs: number, zone: string): PlainDate {
 export function wallClockAt(epochMs: number, zone: string): string {
   return moment.tz(epochMs, zone).format("YYYY-MM-DDTHH:mm:ss");
 }
+
+/** `HH:mm` on the wall. */
+export type PlainTime = string;
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** When the wall in `zone` shows this. A skipped time moves forward; a repeated one is the first. */
+export function epochAt(date: PlainDate, time: PlainTime, zone: string): number {
+  return moment.tz(`${date}T${time}`, "YYYY-MM-DDTHH:mm", zone).valueOf();
+}
+
+export function addDays(date: PlainDate, days: number): PlainDate {
+  return plainDateAt(Date.parse(date) + days * DAY_MS, "UTC");
+}
+
+export function daysBetween(from: PlainDate, to: PlainDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** The first day of the month that is `months` after the one that `date` is in. */
+export function monthStart(date: PlainDate, months = 0): PlainDate {
+  return moment.utc(date).startOf("month").add(months, "months").format("YYYY-MM-DD");
+}

@@ -42,6 +42,9 @@ export interface PhotoFiles {
 }
 
 export interface DeviceNotifier extends Notifier {
+  /** The reminders that are scheduled and haven't shown yet. */
+  scheduledIds(): Promise<string[]>;
+  cancel(ids: string[]): Promise<void>;
   /** Takes back everything shown or scheduled. */
   clear(): Promise<void>;
 }
@@ -65,6 +68,8 @@ export interface Network {
 
 export interface Clock {
   now(): number;
+  /** The time zone's IANA name, which can change at any moment. */
+  zone(): string;
   /** Runs `task` after `ms`, and returns a way to cancel it. */
   after(ms: number, task: () => void): () => void;
 }

@@ -1,5 +1,7 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
   EventType,
   TriggerType,
   type Event,
@@ -36,6 +38,14 @@ function notificationOf({ title, body, data }: ScheduledContent, channelId: stri
   };
 }
 
+/** Notifee sets no alarm at all when asked for an exact one that Android doesn't allow. */
+async function alarmType(): Promise<AlarmType> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.DISABLED
+    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+}
+
 async function handleEvent({ type, detail }: Event): Promise<void> {
   if (type === EventType.PRESS) reportTap(detail.notification?.data);
 }
@@ -61,10 +71,13 @@ export const notifier: DeviceNotifier = {
   },
   async schedule(id, date, content) {
     await createChannels();
+    const alarm = Platform.OS === "android" && { alarmManager: { type: await alarmType() } };
     await notifee.createTriggerNotification(
       { id, ...notificationOf(content, CHANNELS.reminders.id) },
-      { type: TriggerType.TIMESTAMP, timestamp: date.getTime() },
+      { type: TriggerType.TIMESTAMP, timestamp: date.getTime(), ...alarm },
     );
   },
+  scheduledIds: () => notifee.getTriggerNotificationIds(),
+  cancel: (ids) => notifee.cancelTriggerNotifications(ids),
   clear: () => notifee.cancelAllNotifications(),
 };

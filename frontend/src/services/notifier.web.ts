@@ -3,13 +3,14 @@ import type { ScheduledContent } from "@date-record/core/notifier";
 import type { DeviceNotifier } from "./device";
 import { contentOf } from "./notificationContent";
 import { reportTap } from "./notificationTaps";
-import { showToast } from "./toast";
+import { showToast, TOAST_MS } from "./toast";
 
 // A timer's delay overflows past 24 days, and timers pause while a laptop sleeps.
 const LONGEST_TIMER_MS = 60_000;
 
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 const shown = new Set<Notification>();
+let lastReminderAt = -Infinity;
 
 function show({ title, body, data }: ScheduledContent): void {
   showToast(body, () => reportTap(data));
@@ -27,11 +28,19 @@ function show({ title, body, data }: ScheduledContent): void {
   }
 }
 
-function showAt(id: string, date: Date, content: ScheduledContent): void {
+function cancel(id: string): void {
   clearTimeout(timers.get(id));
   timers.delete(id);
-  const wait = date.getTime() - Date.now();
-  if (wait <= 0) return show(content);
+}
+
+function showAt(id: string, date: Date, content: ScheduledContent): void {
+  cancel(id);
+  // One toast replaces another, so reminders for the same minute take turns.
+  const wait = Math.max(date.getTime() - Date.now(), lastReminderAt + TOAST_MS - performance.now());
+  if (wait <= 0) {
+    lastReminderAt = performance.now();
+    return show(content);
+  }
   const timer = setTimeout(() => showAt(id, date, content), Math.min(wait, LONGEST_TIMER_MS));
   timers.set(id, timer);
 }
@@ -41,9 +50,10 @@ export const notifier: DeviceNotifier = {
   register: async () => void (await window.Notification?.requestPermission()),
   send: async (_userId, kind, payload) => show(contentOf(kind, payload)),
   schedule: async (id, date, content) => showAt(id, date, content),
+  scheduledIds: async () => [...timers.keys()],
+  cancel: async (ids) => ids.forEach(cancel),
   async clear() {
-    timers.forEach((timer) => clearTimeout(timer));
-    timers.clear();
+    [...timers.keys()].forEach(cancel);
     shown.forEach((notification) => notification.close());
   },
 };

@@ -6,6 +6,7 @@ import { photoFiles } from "./photoFiles";
 import { serverAddress } from "./serverAddress";
 import { openSocket } from "./socket";
 import { storage } from "./storage";
+import { deviceZone } from "./timeZone";
 import { showToast } from "./toast";
 import { tokenVault } from "./tokenVault";
 
@@ -18,6 +19,7 @@ export function thisDevice(): Device {
     network: { baseUrl: serverAddress(), openSocket },
     clock: {
       now: () => Date.now(),
+      zone: deviceZone,
       after(ms, task) {
         const timer = setTimeout(task, ms);
         return () => clearTimeout(timer);

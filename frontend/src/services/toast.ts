@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from "react-native";
 import { showMessage } from "react-native-flash-message";
 
-const TOAST_MS = 3500;
+export const TOAST_MS = 3500;
 
 export function showToast(message: string, onPress?: () => void): void {
   showMessage({ message, duration: TOAST_MS, onPress });

@@ -14,5 +14,6 @@ export async function catchUp(): Promise<void> {
   const { start, sync, space } = appJournal();
   await start();
   await sync();
+  await space()?.reconcileReminders();
   await space()?.sendPhotos();
 }

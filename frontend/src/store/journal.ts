@@ -14,6 +14,7 @@ import type { Device } from "@/services/device";
 import { createLifecycle, type Lifecycle } from "./lifecycle";
 import type { SignedIn } from "./signedIn";
 import type { Space } from "./space";
+import { sessionChanged } from "./state/session";
 import { eraseUserWork } from "./storage/shelvedWork";
 import { ignore } from "./tasks";
 
@@ -82,12 +83,15 @@ export function createJournal(device: Device): Journal {
       const current = signedIn();
       await partingApi(current).deleteMe(proof);
       await lifecycle.signOut(current, false);
+      // The token's revocation can arrive before the reply, and would invite the user back in.
+      lifecycle.store.dispatch(sessionChanged({ phase: "signedOut", wasRevoked: false }));
       await eraseUserWork(device, current.account.user.id);
     },
     sync: async () => lifecycle.signedIn()?.sync(),
     wake() {
       lifecycle.signedIn()?.reconnect();
       void lifecycle.signedIn()?.sync();
+      void lifecycle.space()?.reconcileReminders();
     },
   };
 }

@@ -6,6 +6,7 @@ import type { Device } from "@/services/device";
 import { createDraftKeeper, type KeepDraft } from "./drafts";
 import { createOutbox } from "./outbox";
 import { createPhotoLibrary, type PhotoLibrary } from "./photoLibrary";
+import { keepReminders } from "./reminders";
 import { queueSave, type Save } from "./save";
 import type { Scope } from "./scope";
 import { recordsReceived } from "./state/cache";
@@ -32,7 +33,10 @@ export interface Space extends Pick<Scope, "owner" | "api" | "state"> {
   exchange(): Promise<void>;
   /** Resolves when no photo is due to be sent. */
   sendPhotos(): Promise<void>;
-  close(): void;
+  /** Brings the device's reminders up to date now; otherwise they follow a moment after a change. */
+  reconcileReminders(): Promise<void>;
+  /** Resolves once no reminder is on its way to the device. */
+  close(): Promise<void>;
 }
 
 interface Options {
@@ -66,6 +70,7 @@ export function openSpace(options: Options): Space {
   const photos = createPhotoLibrary(scope);
   const uploader = createUploader(scope, outbox, photos, requestSync);
   const announce = createAnnouncer(scope, work.announced);
+  const reminders = keepReminders(scope, persisted.store.subscribe);
   const fetchNotePhotos = coalesced(photos.fetchNotePhotos);
 
   async function exchange(): Promise<void> {
@@ -105,8 +110,10 @@ export function openSpace(options: Options): Space {
     discardRefused: (changeId) =>
       outbox.revise({ change: (change) => (change.changeId === changeId ? null : change) }),
     receive: (records) => scope.dispatch(recordsReceived(records)),
+    reconcileReminders: reminders.reconcile,
     close() {
       isOpen = false;
+      return reminders.stop();
     },
   };
 }

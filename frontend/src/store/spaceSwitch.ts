@@ -34,9 +34,9 @@ export function createSpaceSwitch(
   let space: Space | null = null;
 
   function close(): Promise<void> {
-    space?.close();
+    const closing = space?.close();
     space = null;
-    return workSerial(async () => {});
+    return workSerial(async () => closing);
   }
 
   async function clearDevice(): Promise<void> {
@@ -46,10 +46,9 @@ export function createSpaceSwitch(
     await persisted.flushCache();
     // Whatever fails here is erased again at the next start.
     await Promise.allSettled([
-      closed,
       cacheStorage.erase(),
       eraseImages(device),
-      device.notifier.clear(),
+      closed.then(() => device.notifier.clear()),
     ]);
   }
 

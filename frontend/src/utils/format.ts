@@ -4,7 +4,11 @@ import { wallClockAt } from "@date-record/core/time";
 // Intl supplies only the locale's wording. It is always given wall-clock digits as UTC,
 // so neither the device's zone nor Hermes's stale copy of it can shift a date.
 function wallFormat(options: Intl.DateTimeFormatOptions): (wallClock: string) => string {
-  const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone: "UTC" });
+  const format = new Intl.DateTimeFormat(undefined, {
+    ...options,
+    calendar: "gregory",
+    timeZone: "UTC",
+  });
   return (wallClock) => format.format(new Date(`${wallClock}Z`));
 }
 
@@ -12,6 +16,8 @@ const DAY = { year: "numeric", month: "short", day: "numeric" } as const;
 const TIME = { hour: "numeric", minute: "2-digit" } as const;
 
 const dateFormats = {
+  weekday: wallFormat({ weekday: "short" }),
+  dayInYear: wallFormat({ weekday: "long", month: "long", day: "numeric" }),
   short: wallFormat({ month: "short", day: "numeric" }),
   medium: wallFormat(DAY),
   full: wallFormat({ ...DAY, weekday: "long", month: "long" }),

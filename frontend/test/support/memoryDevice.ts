@@ -64,10 +64,13 @@ export function memoryDevice(baseUrl) {
       register: async () => {},
       send: async (_userId, kind, payload) => void seen.notifications.push({ kind, ...payload }),
       schedule: async (id, date, content) => void seen.reminders.set(id, { date, ...content }),
+      scheduledIds: async () => [...seen.reminders.keys()],
+      cancel: async (ids) => ids.forEach((id) => seen.reminders.delete(id)),
       clear: async () => seen.reminders.clear(),
     },
     clock: {
       now,
+      zone: () => "UTC",
       after(ms, task) {
         const timer = { at: now() + ms, task };
         timers.add(timer);
