@@ -1,5 +1,9 @@
+import { progressPrinter } from "@date-record/backend/progress";
+
 import { findChromium } from "./chromium";
 import { FRONTEND, runTool } from "./run";
+import { APP_TILES } from "./tiles/folders";
+import { buildWorldIfMissing } from "./tiles/world";
 import { exportWebIfStale } from "./webExport";
 
 interface Suite {
@@ -11,7 +15,7 @@ interface Suite {
 
 const SUITES: Suite[] = [
   {
-    name: "rules, store and backend on SQLite",
+    name: "rules, store, builds and backend on SQLite",
     run: () => runTool("vitest", ["run"], { env: { TEST_DATABASE_URL: undefined } }),
   },
   {
@@ -36,6 +40,8 @@ const SUITES: Suite[] = [
       "Install Chromium (on Debian: apt-get install chromium), or set CHROMIUM_PATH to Chrome.",
   },
 ];
+
+await buildWorldIfMissing(APP_TILES, progressPrinter());
 
 const outcomes = SUITES.map(({ name, run, missing }) => {
   if (missing) return { isFine: !process.env.CI, line: `left out: ${name}. ${missing}` };

@@ -1,8 +1,19 @@
 import { createHash } from "node:crypto";
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import {
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
 import { join, resolve } from "node:path";
 
+import { TILES_FOLDER } from "@date-record/core/tiles";
+
 import { FRONTEND, ROOT, runTool } from "./run";
+import { APP_TILES } from "./tiles/folders";
 
 const SOURCES = [
   "package-lock.json",
@@ -12,7 +23,7 @@ const SOURCES = [
   "frontend/babel.config.js",
   "frontend/index.ts",
   "frontend/metro.config.js",
-  "frontend/public",
+  "frontend/public/index.html",
   "frontend/src",
 ];
 
@@ -23,27 +34,39 @@ function filesUnder(path: string): string[] {
     .flatMap((name) => filesUnder(join(path, name)));
 }
 
-function sourceFingerprint(): string {
+/** Runs `update` unless `stamp` shows that it last ran on these same files. */
+function whenChanged(sources: string[], stamp: string, update: () => void): void {
   const hash = createHash("sha256");
-  for (const file of SOURCES.flatMap((source) => filesUnder(join(ROOT, source)))) {
+  for (const file of sources.flatMap(filesUnder)) {
     const { size, mtimeMs } = statSync(file);
     hash.update(`${file} ${size} ${mtimeMs}\n`);
   }
-  return hash.digest("hex");
-}
-
-/** Exports the browser app to where the backend serves it, unless that copy is current. */
-export function exportWebIfStale(): void {
-  const folder = resolve(process.env.WEB_DIR ?? join(FRONTEND, "dist"));
-  const stamp = join(folder, ".sources");
-  const fingerprint = sourceFingerprint();
+  const fingerprint = hash.digest("hex");
   if (existsSync(stamp) && readFileSync(stamp, "utf8") === fingerprint) return;
 
-  console.log("Building the app for the browser. The first time takes a minute or two.");
-  if (
-    !runTool("expo", ["export", "--platform", "web", "--output-dir", folder], { cwd: FRONTEND })
-  ) {
-    throw new Error("The browser build failed; the reason is above.");
-  }
+  rmSync(stamp, { force: true });
+  update();
   writeFileSync(stamp, fingerprint);
+}
+
+/** New tiles are only copied, since the app reads them at run time. */
+export function copyTilesIfStale(tiles: string, webFolder: string): void {
+  whenChanged([tiles], join(webFolder, ".tiles"), () => {
+    rmSync(join(webFolder, TILES_FOLDER), { recursive: true, force: true });
+    cpSync(tiles, join(webFolder, TILES_FOLDER), { recursive: true });
+  });
+}
+
+/** Exports the browser app and its map to where the backend serves them, unless they are current. */
+export function exportWebIfStale(): void {
+  const folder = resolve(process.env.WEB_DIR ?? join(FRONTEND, "dist"));
+  const sources = SOURCES.map((source) => join(ROOT, source));
+  whenChanged(sources, join(folder, ".sources"), () => {
+    console.log("Building the app for the browser. The first time takes a minute or two.");
+    const args = ["export", "--platform", "web", "--output-dir", folder];
+    if (!runTool("expo", args, { cwd: FRONTEND })) {
+      throw new Error("The browser build failed; the reason is above.");
+    }
+  });
+  copyTilesIfStale(APP_TILES.output, folder);
 }

@@ -20,6 +20,16 @@ export interface TileLayer {
 export const WORLD_LAYER: TileLayer = { path: "world/{z}/{x}/{y}.png", minZoom: 0, maxZoom: 5 };
 
 /**
+ * The world's last zoom without its names. Enlarge this one past about zoom 6, where a city's name
+ * would otherwise grow into a blur that fills the screen.
+ */
+export const NAMELESS_WORLD_LAYER: TileLayer = {
+  path: "world/nameless/{z}/{x}/{y}.png",
+  minZoom: WORLD_LAYER.maxZoom,
+  maxZoom: WORLD_LAYER.maxZoom,
+};
+
+/**
  * Drawn over the world. Every tile that touches a region's bounds is present at every zoom,
  * and is transparent outside the regions.
  */

@@ -44,11 +44,15 @@ export const categoryColors: Record<Category, string> = {
 };
 
 export const mapColors = {
-  land: "#1C151C",
-  water: "#0F0C0D",
-  park: "#1B241F",
-  road: "#3B3643",
-  mainRoad: "#554D5E",
-  border: "#5A4A52",
-  label: "#A89BA0",
+  land: "#272029",
+  water: "#0D1018",
+  park: "#24342B",
+  square: "#312935",
+  path: "#453D4A",
+  road: "#524959",
+  mainRoad: "#72647A",
+  border: "#6F5C66",
+  label: "#D2C7CB",
+  parkLabel: "#9CCBAC",
+  waterLabel: "#93A6CC",
 } as const;

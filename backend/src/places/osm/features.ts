@@ -10,7 +10,7 @@ export interface OsmFeature {
   type: ElementType;
   id: number;
   tags: Tags;
-  /** One point for a node, one line for a way, and each member way of a multipolygon. */
+  /** A node's point, a way's line or a multipolygon's ways, broken where nodes are missing. */
   lines: Position[][];
 }
 
@@ -74,16 +74,14 @@ export async function* readFeatures(
       }
     }
 
-    const linesOf = (outlines: number[][]): Position[][] =>
-      outlines.map((refs) => positions.lineOf(refs)).filter((line) => line.length > 0);
     for await (const ways of pass("Reading outlines", "way")) {
       for (const { id, tags, refs } of ways.filter(picked)) {
-        const lines = linesOf([refs]);
+        const lines = positions.linesOf(refs);
         if (lines.length > 0) yield { type: "way", id, tags, lines };
       }
     }
     for (const { id, tags, wayIds } of areas) {
-      const lines = linesOf(wayIds.map((wayId) => memberWays.get(wayId) ?? []));
+      const lines = wayIds.flatMap((wayId) => positions.linesOf(memberWays.get(wayId) ?? []));
       if (lines.length > 0) yield { type: "relation", id, tags, lines };
     }
   } finally {

@@ -28,14 +28,16 @@ export class NodePositions {
     if (slot !== undefined) this.#degrees.set([lat, lon], 2 * slot);
   }
 
-  /** Leaves out the nodes that the file lacks, as at the edge of an extract. */
-  lineOf(ids: readonly number[]): Position[] {
-    return ids.flatMap((id) => {
-      const slot = this.#slotOf(id);
-      if (slot === undefined) return [];
+  /** Breaks the line wherever the file lacks a node, as at the edge of an extract. */
+  linesOf(ids: readonly number[]): Position[][] {
+    const lines: Position[][] = [[]];
+    for (const id of ids) {
+      const slot = this.#slotOf(id) ?? -1;
       const [lat = NaN, lon = NaN] = [this.#degrees[2 * slot], this.#degrees[2 * slot + 1]];
-      return Number.isNaN(lat) ? [] : [{ lat, lon }];
-    });
+      if (Number.isNaN(lat)) lines.push([]);
+      else lines.at(-1)!.push({ lat, lon });
+    }
+    return lines.filter((line) => line.length > 0);
   }
 
   #slotOf(id: number): number | undefined {
