@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
+import type { Position } from "@date-record/core/geo";
 import type { Fields, WritableType } from "@date-record/core/records/fields";
 import { validateFields } from "@date-record/core/records/validate";
 
@@ -28,6 +29,8 @@ export interface NewMemory {
   /** An earlier draft was picked up, and the user is still on the step where it stopped. */
   isResumed: boolean;
   origin: SearchOrigin;
+  /** Where a place named by hand will be saved. */
+  pin: Position | null;
   picking: PhotoPicking;
   /** What keeps this step from being left, shown beside its field. */
   stepProblem: string | null;
@@ -80,6 +83,7 @@ export function useNewMemory(placeId?: string): NewMemory {
   const [hasMoved, setHasMoved] = useState(false);
   const [wasBlocked, setWasBlocked] = useState(false);
   const origin = useSearchOrigin(draft.photos, draft.step === "place");
+  const pin = draft.droppedPin ?? origin.position;
   const picking = usePhotoPicking();
   const saving = useSubmit();
   const index = STEPS.indexOf(draft.step);
@@ -102,9 +106,9 @@ export function useNewMemory(placeId?: string): NewMemory {
   function next(): void {
     if (blockerOf(draft)) setWasBlocked(true);
     else if (!draft.isNamingPlace) move({ step: STEPS[index + 1] });
-    else if (origin.position) {
+    else if (pin) {
       const name = draft.typedName.trim();
-      choosePlace({ name, category: draft.typedCategory, ...origin.position });
+      choosePlace({ name, category: draft.typedCategory, ...pin });
     }
   }
 
@@ -117,6 +121,7 @@ export function useNewMemory(placeId?: string): NewMemory {
     draft,
     isResumed: stored.wasRestored && !hasMoved,
     origin,
+    pin,
     picking,
     stepProblem: wasBlocked ? blockerOf(draft) : null,
     saveProblem: saving.error ?? Object.values(saving.fieldErrors)[0] ?? null,

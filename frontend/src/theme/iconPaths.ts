@@ -25,6 +25,8 @@ export const iconPaths = {
   other: pin,
 
   plus: "M12 5v14M5 12h14",
+  minus: "M5 12h14",
+  frame: "M4 9v-5h5M15 4h5v5M20 15v5h-5M9 20h-5v-5",
   close: "M6 6l12 12M18 6l-12 12",
   chevronLeft: "M15 5l-7 7 7 7",
   chevronRight: "M9 5l7 7-7 7",

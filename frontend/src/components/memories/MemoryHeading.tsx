@@ -1,12 +1,15 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Memory } from "@date-record/core/records/types";
 
+import { Icon } from "@/components/ui/Icon";
 import { PersonDot } from "@/components/ui/PersonDot";
+import { Press } from "@/components/ui/Press";
 import { Txt } from "@/components/ui/Txt";
 import type { MemoryParts } from "@/hooks/useMemoryParts";
-import { space } from "@/theme/tokens";
+import { size, space } from "@/theme/tokens";
 import { CATEGORY_LABELS } from "@/utils/categories";
 import { formatDate } from "@/utils/format";
 
@@ -27,12 +30,20 @@ export function MemoryHeading({ memory, parts, partnerName }: Props): ReactEleme
       </Txt>
       <View style={styles.facts}>
         {place && (
-          <View style={styles.fact}>
+          <Press
+            role="link"
+            onPress={() => router.push(`/place/${place.id}`)}
+            style={[styles.fact, styles.link]}
+          >
             <CategoryDisc category={place.category} size={24} />
             <Txt variant="small" tone="secondary">
               {CATEGORY_LABELS[place.category]}
             </Txt>
-          </View>
+            <Txt variant="label" style={styles.author}>
+              See place
+            </Txt>
+            <Icon name="chevronRight" size={14} />
+          </Press>
         )}
         <View style={styles.fact}>
           <PersonDot who={isMine ? "me" : "partner"} />
@@ -56,5 +67,6 @@ const styles = StyleSheet.create({
     rowGap: space.sm,
   },
   fact: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: space.sm },
+  link: { minHeight: size.target },
   author: { flexShrink: 1 },
 });

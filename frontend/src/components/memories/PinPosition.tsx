@@ -1,32 +1,67 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import type { PhotoMetadata } from "@date-record/core/photos/metadata";
+import type { Position } from "@date-record/core/geo";
 
-import { Card } from "@/components/ui/Card";
-import { ListRow } from "@/components/ui/ListRow";
-import type { SearchOrigin } from "@/hooks/useSearchOrigin";
-import { colors } from "@/theme/tokens";
+import { PinDropper } from "@/components/map/PinDropper";
+import { Button } from "@/components/ui/Button";
+import { Txt } from "@/components/ui/Txt";
+import { useSpace } from "@/hooks/useJournal";
+import type { NewMemory } from "@/hooks/useNewMemory";
+import { selectLastVisited } from "@/store/view/map";
+import { space } from "@/theme/tokens";
 import { formatPosition } from "@/utils/format";
 
 import { OriginNotice } from "./OriginNotice";
 
-type Props = { origin: SearchOrigin; photos: readonly PhotoMetadata[] };
+type Props = { form: NewMemory };
 
 /** Where a place named by hand will be pinned. */
-export function PinPosition({ origin, photos }: Props): ReactElement {
-  const { position, source } = origin;
-  const title = source === "photo" ? "Where your photo was taken" : "Where you are now";
+export function PinPosition({ form: { draft, origin, pin, change } }: Props): ReactElement {
+  const journal = useSpace();
+  const [start, setStart] = useState<Position[]>(() => {
+    const near = pin ?? selectLastVisited(journal.state());
+    return near ? [near] : [];
+  });
+  // A position that arrives late moves the pin only if the user hasn't.
+  if (!draft.droppedPin && pin && pin !== start[0]) setStart([pin]);
+
+  const isAtPhoto = origin.source === "photo";
+  const home = isAtPhoto ? "Where your photo was taken" : "Where you are now";
+
+  function putBack(): void {
+    change({ droppedPin: null });
+    if (origin.position) setStart([origin.position]);
+    else origin.locate();
+  }
+
   return (
-    <>
-      <Card eyebrow="Pin">
-        <ListRow
-          icon="pin"
-          iconColor={colors.accent.icon}
-          title={position ? title : "No position yet"}
-          detail={position ? formatPosition(position) : "A pin needs your location or a photo's."}
+    <View style={styles.field}>
+      <Txt variant="label" tone="secondary">
+        Move the map to place the pin
+      </Txt>
+      <PinDropper
+        kind={draft.typedCategory}
+        start={start}
+        isStartClose={pin !== null}
+        onDrop={(droppedPin) => change({ droppedPin })}
+      />
+      <Txt variant="small" tone="secondary" aria-live="polite">
+        {pin
+          ? `${draft.droppedPin ? "Your pin" : home} · ${formatPosition(pin)}`
+          : "No pin yet. Drag or tap the map."}
+      </Txt>
+      {!draft.droppedPin && <OriginNotice origin={origin} photos={draft.photos} />}
+      {draft.droppedPin && origin.source !== "unavailable" && (
+        <Button
+          kind="link"
+          icon="locate"
+          label={isAtPhoto ? "Use the photo's location" : "Use my location"}
+          onPress={putBack}
         />
-      </Card>
-      <OriginNotice origin={origin} photos={photos} />
-    </>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: space.sm } });

@@ -36,7 +36,7 @@ export function StepButtons({ form }: Props): ReactElement {
         (place || !isChoosingPlace) && (
           <Button
             label="Next"
-            disabled={form.picking.isBusy || (isNamingPlace && !form.origin.position)}
+            disabled={form.picking.isBusy || (isNamingPlace && !form.pin)}
             onPress={form.next}
           />
         )

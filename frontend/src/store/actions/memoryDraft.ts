@@ -1,3 +1,4 @@
+import type { Position } from "@date-record/core/geo";
 import { visitDateOf } from "@date-record/core/photos/metadata";
 import { isSamePlace } from "@date-record/core/places/samePlace";
 import { chooseQuestions, type Question } from "@date-record/core/questions/choose";
@@ -21,6 +22,8 @@ export interface MemoryDraft {
   isNamingPlace: boolean;
   typedName: string;
   typedCategory: Category;
+  /** Null until the user moves the pin from where it starts. */
+  droppedPin: Position | null;
   place: ChosenPlace | null;
   visitDate: PlainDate | null;
   /** Until the user sets the date, it follows the photos. */
@@ -41,6 +44,7 @@ export function blankDraft(today: PlainDate): MemoryDraft {
     isNamingPlace: false,
     typedName: "",
     typedCategory: "other",
+    droppedPin: null,
     place: null,
     visitDate: today,
     isDateChosen: false,

@@ -1,0 +1,52 @@
+import { useIsFocused } from "expo-router";
+import { useDeferredValue, useState } from "react";
+
+import { selectPins, type Pin } from "@/store/view/map";
+
+import { useJournalState, useSpace } from "./useJournal";
+
+export interface MapPins {
+  pins: readonly Pin[];
+  /** What the map should show. Each new list moves it. */
+  focus: readonly Pin[];
+  showAll(): void;
+  /** The user has chosen a view of their own. */
+  keepView(): void;
+}
+
+interface Shown extends Pick<MapPins, "pins" | "focus"> {
+  isViewKept: boolean;
+  wasCovered: boolean;
+}
+
+/** New pins refit the map. A view that the user chose moves only while they aren't looking. */
+function withPins(shown: Shown, pins: readonly Pin[]): Shown {
+  const known = new Set(shown.pins.map(({ id }) => id));
+  const added = pins.filter(({ id }) => !known.has(id));
+  const next = { ...shown, pins, wasCovered: false };
+  if (added.length === 0) return next;
+  if (!shown.isViewKept) return { ...next, focus: pins };
+  return shown.wasCovered ? { ...next, focus: added } : next;
+}
+
+/** The map's pins, left as they are while another screen covers it. */
+export function useMapPins(): MapPins {
+  const space = useSpace();
+  // Deferred, so that the tab shows before a changed journal is clustered again.
+  const isShowing = useDeferredValue(useIsFocused());
+  const live = useJournalState((state) => (isShowing ? selectPins(state) : null));
+  const [shown, setShown] = useState<Shown>(() => {
+    const pins = selectPins(space.state());
+    return { pins, focus: pins, isViewKept: false, wasCovered: false };
+  });
+
+  if (live && live !== shown.pins) setShown(withPins(shown, live));
+  else if (shown.wasCovered === isShowing) setShown({ ...shown, wasCovered: !isShowing });
+
+  return {
+    pins: shown.pins,
+    focus: shown.focus,
+    showAll: () => setShown((now) => ({ ...now, focus: [...now.pins], isViewKept: false })),
+    keepView: () => setShown((now) => (now.isViewKept ? now : { ...now, isViewKept: true })),
+  };
+}
