@@ -71,3 +71,10 @@ export function occurrencesFrom(
   });
   return withoutDoubles(all).sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
 }
+
+/** Soonest first, then the days that won't come again, latest first. */
+export function inComingOrder(today: PlainDate, occasions: readonly Occasion[]): Occasion[] {
+  const coming = occurrencesFrom(today, occasions, 1).map(({ occasion }) => occasion);
+  const over = occasions.filter(({ date, repeatsYearly }) => !repeatsYearly && date < today);
+  return [...coming, ...over.sort((a, b) => Date.parse(b.date) - Date.parse(a.date))];
+}

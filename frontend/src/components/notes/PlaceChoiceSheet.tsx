@@ -14,9 +14,20 @@ import { selectTable } from "@/store/view/tables";
 import { categoryColors } from "@/theme/tokens";
 import { formatDistance } from "@/utils/format";
 
-type Props = { here: Position | null; onChoose: (placeId: string) => void; onClose: () => void };
+type Props = {
+  here: Position | null;
+  /** What to say while the couple has no places. */
+  whenNone?: string;
+  onChoose: (placeId: string) => void;
+  onClose: () => void;
+};
 
-export function PlaceChoiceSheet({ here, onChoose, onClose }: Props): ReactElement {
+export function PlaceChoiceSheet({
+  here,
+  whenNone = "No places yet. Record a memory to save one, or hide this note right here.",
+  onChoose,
+  onClose,
+}: Props): ReactElement {
   const table = useJournalState((state) => selectTable(state, "place"));
   const [query, setQuery] = useState("");
   // Rows must not swap under a finger as the fix wanders.
@@ -50,9 +61,7 @@ export function PlaceChoiceSheet({ here, onChoose, onClose }: Props): ReactEleme
       </View>
       {matches.length === 0 && (
         <Txt tone="secondary" centered>
-          {saved.length > 0
-            ? "None of your places has that name."
-            : "No places yet. Record a memory to save one, or hide this note right here."}
+          {saved.length > 0 ? "None of your places has that name." : whenNone}
         </Txt>
       )}
     </Sheet>

@@ -2,18 +2,15 @@ import type { PlainDate } from "@date-record/core/scalars";
 import { plainDateAt } from "@date-record/core/time";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactElement } from "react";
-import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, View } from "react-native";
 
 import { today } from "@/services/timeZone";
-import { colors } from "@/theme/tokens";
 import { formatDate } from "@/utils/format";
 
 import type { DateFieldProps } from "./dateFieldProps";
 import { FieldFrame, fieldStyles } from "./FieldFrame";
-import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { Press } from "./Press";
-import { Txt } from "./Txt";
+import { PickerButton } from "./PickerButton";
 
 // The picker deals in instants. Running it in UTC keeps the device's zone out of a plain date.
 const PICKER_ZONE = "UTC";
@@ -52,21 +49,14 @@ export function DateField({
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View style={fieldStyles.row}>
-        <Press
-          aria-label={`${label}: ${shown}`}
+        <PickerButton
+          label={label}
+          shown={shown}
+          isEmpty={!value}
+          isInvalid={Boolean(error)}
+          icon="calendar"
           onPress={choose}
-          style={[
-            fieldStyles.box,
-            fieldStyles.row,
-            styles.grow,
-            Boolean(error) && fieldStyles.invalid,
-          ]}
-        >
-          <Txt tone={value ? "main" : "faint"} style={styles.grow}>
-            {shown}
-          </Txt>
-          <Icon name="calendar" size={20} color={colors.text.secondary} />
-        </Press>
+        />
         {optional && value ? (
           <IconButton icon="close" label="Clear the date" onPress={() => onChange(null)} />
         ) : null}
@@ -77,5 +67,3 @@ export function DateField({
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,7 +1,1 @@
-import type { ReactElement } from "react";
-
-import { Screen } from "@/components/ui/Screen";
-
-export default function CalendarRoute(): ReactElement {
-  return <Screen title="Calendar" />;
-}
+export { CalendarScreen as default } from "@/components/calendar/CalendarScreen";

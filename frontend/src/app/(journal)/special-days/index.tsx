@@ -1,0 +1,1 @@
+export { SpecialDayList as default } from "@/components/specialDays/SpecialDayList";

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { space } from "@/theme/tokens";
+
+import { PendingBadge } from "./PendingBadge";
+
+type Props = Omit<ComponentProps<typeof ListRow>, "trailing"> & { recordId: string };
+
+/** One entry or special day in a list. */
+export function RowCard({ recordId, onPress, ...row }: Props): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ListRow {...row} trailing={<PendingBadge recordId={recordId} style={styles.badge} />} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xs, paddingHorizontal: space.lg, marginBottom: space.sm },
+  badge: { alignSelf: "center" },
+});
