@@ -1,5 +1,7 @@
 import path from "node:path";
 
+import { backupCommand } from "./admin/backup";
+import { resetPasswordCommand } from "./admin/resetPassword";
 import { readConfig, type Config } from "./config";
 import { importPlacesCommand } from "./places/importCommand";
 
@@ -20,6 +22,22 @@ const COMMANDS = new Map<string, Command>([
       argument: "FILE",
       purpose: "Adds an .osm.pbf extract to the place table. Safe to repeat.",
       run: (config, file) => importPlacesCommand(config, userPath(file)),
+    },
+  ],
+  [
+    "reset-password",
+    {
+      argument: "EMAIL",
+      purpose: "Prints a new password and signs that user out everywhere.",
+      run: resetPasswordCommand,
+    },
+  ],
+  [
+    "backup",
+    {
+      argument: "DIR",
+      purpose: "Copies the journal, photos and places into a new folder, even while serving.",
+      run: (config, dir) => backupCommand(config, userPath(dir)),
     },
   ],
 ]);
@@ -43,7 +61,9 @@ if (["help", "--help", "-h"].includes(name)) {
   try {
     console.log(await command.run(readConfig(process.env), argument));
   } catch (error) {
-    console.error(`${name} failed. ${(error as Error).message}`);
+    // A refused connection to a name with several addresses has a code and no message.
+    const { message, code } = error as NodeJS.ErrnoException;
+    console.error(`${name} failed. ${message || code}`);
     process.exitCode = 1;
   }
 }

@@ -7,6 +7,12 @@ import type { Database, Transaction } from "../db/database";
 export const PHOTO_VARIANTS = ["original", "full", "thumb"] as const;
 export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 
+export const photoRoot = (dataDir: string): string => path.join(dataDir, "photos");
+
+/** A photo's path within `photoRoot`. */
+export const photoFileName = (coupleId: string, photoId: string, variant: PhotoVariant): string =>
+  path.join(coupleId, `${photoId}.${variant}`);
+
 /**
  * Forgets a photo's files, or with a null id all of a couple's, in the transaction that deletes
  * them. `PhotoFolder.erasePending` erases them after the commit, or after a crash at the next start.
@@ -36,7 +42,7 @@ export class PhotoFolder {
     private readonly db: Database,
     private readonly reportFailure: (error: unknown) => void,
   ) {
-    this.root = path.join(dataDir, "photos");
+    this.root = photoRoot(dataDir);
   }
 
   coupleDir(coupleId: string): string {
@@ -44,7 +50,7 @@ export class PhotoFolder {
   }
 
   pathOf(coupleId: string, photoId: string, variant: PhotoVariant): string {
-    return path.join(this.coupleDir(coupleId), `${photoId}.${variant}`);
+    return path.join(this.root, photoFileName(coupleId, photoId, variant));
   }
 
   /** Never fails: the deletion has committed, and what is left is tried again at the next purge. */

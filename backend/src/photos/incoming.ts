@@ -2,6 +2,7 @@ import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from "node:fs/pr
 import path from "node:path";
 
 import type { Sql } from "../db/database";
+import { flush } from "../flush";
 import { Journal } from "../journal/journal";
 import type { Services } from "../services";
 import { PHOTO_VARIANTS, type PhotoVariant } from "./folder";
@@ -12,13 +13,6 @@ type Storage = Pick<Services, "db" | "photoFolder">;
 
 /** Beside the couples' folders, because a rename is atomic only within one disk. */
 const incomingDir = ({ photoFolder }: Storage): string => path.join(photoFolder.root, "incoming");
-
-async function syncFolder(dir: string): Promise<void> {
-  // Windows cannot flush a folder.
-  if (process.platform === "win32") return;
-  const handle = await open(dir);
-  await handle.sync().finally(() => handle.close());
-}
 
 async function hasStoredFiles(sql: Sql, coupleId: string, photoId: string): Promise<boolean> {
   const row = await sql
@@ -82,11 +76,11 @@ export class IncomingPhoto {
     const { photoFolder } = this.storage;
     const coupleDir = photoFolder.coupleDir(this.coupleId);
     const isNew = await mkdir(coupleDir, { recursive: true, mode: OWNER_ONLY.folder });
-    if (isNew) await syncFolder(photoFolder.root);
+    if (isNew) await flush(photoFolder.root);
     this.mayHaveMoved = true;
     for (const variant of PHOTO_VARIANTS)
       await rename(this.pathOf(variant), this.lastingPathOf(variant));
-    await syncFolder(coupleDir);
+    await flush(coupleDir);
   }
 
   /** Call once the photo's row has committed. */

@@ -1,5 +1,6 @@
 import type { Config } from "../config";
 import { progressPrinter } from "../progress";
+import { cataloguePath } from "./catalogueFile";
 import { importPlaces } from "./importPlaces";
 
 export async function importPlacesCommand(config: Config, file: string): Promise<string> {
@@ -10,6 +11,7 @@ export async function importPlacesCommand(config: Config, file: string): Promise
   return [
     `Found ${total} places, ${changed} of them new or changed.`,
     counts.map(([category, count]) => `${category}: ${count}`).join(", "),
+    `They are in ${cataloguePath(config.dataDir)}.`,
     "Map data © OpenStreetMap contributors, under the ODbL.",
   ].join("\n");
 }
