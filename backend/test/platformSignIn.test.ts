@@ -66,13 +66,16 @@ test.each([
   expect(outcome(await signIn("apple", token()))).toBe("401 unauthorized");
 });
 
-test("a nonce must be in the token, plain or hashed", async () => {
+test("a token holds the hash of its nonce, and is no use without the nonce itself", async () => {
   const withNonce = async (nonce) =>
     outcome(await signIn("apple", sign({ ...APPLE, nonce }), "n1"));
-  expect(await withNonce("n1")).toBe("200");
+  expect(await withNonce("n1")).toBe("401 unauthorized");
   expect(await withNonce(hash("sha256", "n1"))).toBe("200");
   expect(await withNonce("n2")).toBe("401 unauthorized");
   expect(await withNonce(undefined)).toBe("401 unauthorized");
+  const copied = sign({ ...APPLE, nonce: hash("sha256", "n1") });
+  expect(outcome(await signIn("apple", copied))).toBe("401 unauthorized");
+  expect(outcome(await signIn("google", sign({ ...GOOGLE, nonce: "Google's own" })))).toBe("200");
 });
 
 test("deleting the account takes a fresh token for that same account", async () => {

@@ -45,8 +45,11 @@ export function platformTokens(settings: Config["providers"]): PlatformTokens {
           maxTokenAge: maxAgeSeconds,
           clockTolerance: 5,
         });
-        // An app may hand the platform its nonce as it is, or its SHA-256.
-        const isOurs = !nonce || [nonce, hash("sha256", nonce)].includes(payload.nonce as string);
+        // The platform gets only the nonce's SHA-256, so a copy of its token signs nobody in.
+        // Google's library takes no nonce from the app, and may add one of its own.
+        const isOurs = nonce
+          ? payload.nonce === hash("sha256", nonce)
+          : provider === "google" || payload.nonce === undefined;
         return isOurs && typeof payload.sub === "string" ? payload.sub : null;
       } catch (error) {
         if (error instanceof errors.JOSEError && !KEY_SERVER_FAULTS.includes(error.code)) {
