@@ -38,6 +38,9 @@ export async function deleteAccount({ db, photoFolder }: Services, userId: strin
     for (const couple of await couplesOf(tx.sql, userId)) {
       if (couple.purge_at === null) await dissolveCouple(tx, couple.id);
       await purgeCouple(tx, couple.id);
+      // A former partner's Pairing screen may still promise that the journal can come back.
+      const partnerId = couple.member_a === userId ? couple.member_b : couple.member_a;
+      tx.signals.push({ kind: "changed", userId: partnerId });
     }
     await revokeSessions(tx, { userId });
     await tx.sql.deleteFrom("accounts").where("id", "=", userId).execute();

@@ -1,16 +1,16 @@
-import { DAYS_KEPT_AFTER_UNPAIRING } from "@date-record/core/limits";
+import { purgeTimeAfter } from "@date-record/core/retention";
 import type { Instant } from "@date-record/core/scalars";
 
 import type { Database, Transaction } from "../db/database";
 import { notPaired } from "../http/refusal";
 import { Journal } from "../journal/journal";
 import { updateRecord } from "../journal/records";
-import { currentUser, DAY_MS, setActiveCouple, writeMembership } from "./membership";
+import { currentUser, setActiveCouple, writeMembership } from "./membership";
 
 /** Ends both partners' access at once, and gives the time at which the journal is purged. */
 export function dissolveCouple(tx: Transaction, coupleId: string): Promise<number> {
   return Journal.edit(tx, coupleId, async (journal) => {
-    const purgeAt = Date.now() + DAYS_KEPT_AFTER_UNPAIRING * DAY_MS;
+    const purgeAt = purgeTimeAfter(Date.now());
     await tx.sql
       .updateTable("couples")
       .set({ purge_at: purgeAt })

@@ -1,10 +1,13 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { SignOutButton } from "@/components/account/SignOutButton";
 import { InvitationCard } from "@/components/pairing/InvitationCard";
 import { JoinCard } from "@/components/pairing/JoinCard";
 import { ProfileCard } from "@/components/pairing/ProfileCard";
+import { RestoreNotice } from "@/components/pairing/RestoreNotice";
 import { Masthead } from "@/components/shell/Masthead";
+import { Button } from "@/components/ui/Button";
 import { Entrance } from "@/components/ui/Entrance";
 import { PersonDot } from "@/components/ui/PersonDot";
 import { Screen } from "@/components/ui/Screen";
@@ -25,6 +28,7 @@ export default function PairingRoute(): ReactElement {
         from={<PersonDot who="me" name={profile.nickname} size={DOT} />}
         to={<PersonDot who="partner" name="?" size={DOT} />}
       />
+      <RestoreNotice />
       <Entrance order={1}>
         <ProfileCard profile={profile} onChange={pairing.changeProfile} />
       </Entrance>
@@ -42,6 +46,7 @@ export default function PairingRoute(): ReactElement {
         <JoinCard onJoin={pairing.join} />
       </Entrance>
       <SignOutButton kind="link" />
+      <Button kind="danger" label="Delete account" onPress={() => router.push("/delete-account")} />
     </Screen>
   );
 }

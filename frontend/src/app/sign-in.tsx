@@ -3,8 +3,10 @@ import type { ReactElement } from "react";
 
 import { AccountForm } from "@/components/account/AccountForm";
 import { AccountScreen } from "@/components/account/AccountScreen";
+import { PlatformSignInOption } from "@/components/account/PlatformSignInOption";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { Txt } from "@/components/ui/Txt";
 import { useJournalState } from "@/hooks/useJournal";
 
 export default function SignInRoute(): ReactElement {
@@ -24,7 +26,11 @@ export default function SignInRoute(): ReactElement {
         />
       )}
       <AccountForm purpose="signIn" />
+      <PlatformSignInOption />
       <Button kind="link" label="New here? Sign up" onPress={() => router.push("/sign-up")} />
+      <Txt variant="small" tone="faint" centered>
+        Forgot your password? Ask whoever runs your Date&nbsp;Record server to reset it.
+      </Txt>
     </AccountScreen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { AccountForm } from "@/components/account/AccountForm";
 import { AccountScreen } from "@/components/account/AccountScreen";
+import { PlatformSignInOption } from "@/components/account/PlatformSignInOption";
 import { Button } from "@/components/ui/Button";
 
 export default function SignUpRoute(): ReactElement {
@@ -13,6 +14,7 @@ export default function SignUpRoute(): ReactElement {
       message="An account each, then pair with a code."
     >
       <AccountForm purpose="signUp" />
+      <PlatformSignInOption />
       <Button
         kind="link"
         label="I already have an account"

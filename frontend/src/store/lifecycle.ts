@@ -75,6 +75,7 @@ export function createLifecycle(device: Device, publicApi: Api): Lifecycle {
         const people = [me.user, me.couple, me.partner].filter((record) => record !== null);
         await settleInto(signedIn, people);
       }
+      if (coupleId === null) show({ phase: "unpaired", user: me.user, restorable: me.restorable });
       await datePurges(device, me)
         .then(() => eraseOverdueWork(device, async () => me.serverTime))
         .catch(ignore);

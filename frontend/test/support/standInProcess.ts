@@ -8,7 +8,8 @@ import { readConfig, startServer } from "@date-record/backend/server";
 
 const dataDir = mkdtempSync(join(tmpdir(), "date-record-native-"));
 const config = readConfig({ PORT: "0", DATA_DIR: dataDir, RATE_LIMIT_SCALE: "1000" });
-const server = await startServer({ ...config, inMemory: true, log: { write() {} } });
+const overrides = JSON.parse(process.argv[2] ?? "{}");
+const server = await startServer({ ...config, ...overrides, inMemory: true, log: { write() {} } });
 
 process.on("disconnect", () => {
   rmSync(dataDir, { recursive: true, force: true });

@@ -7,11 +7,12 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Entrance } from "@/components/ui/Entrance";
-import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
 import { useJournal } from "@/hooks/useJournal";
 import { useSubmit } from "@/hooks/useSubmit";
-import { colors, space } from "@/theme/tokens";
+import { space } from "@/theme/tokens";
+
+import { PasswordField } from "./PasswordField";
 
 type Props = { purpose: "signIn" | "signUp" };
 
@@ -20,7 +21,6 @@ export function AccountForm({ purpose }: Props): ReactElement {
   const submit = useSubmit();
   const [email, setEmail] = useState("");
   const [password, setPassword] = useState("");
-  const [isRevealed, setIsRevealed] = useState(false);
   const passwordInput = useRef<TextInput>(null);
   const isNew = purpose === "signUp";
   const schema = isNew ? signUpSchema : passwordSignInSchema;
@@ -44,27 +44,14 @@ export function AccountForm({ purpose }: Props): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
-        <TextField
+        <PasswordField
           ref={passwordInput}
-          label="Password"
           value={password}
           onChangeText={setPassword}
           error={submit.fieldErrors.password}
           hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
-          secureTextEntry={!isRevealed}
           autoComplete={isNew ? "new-password" : "current-password"}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
           onSubmitEditing={send}
-          trailing={
-            <IconButton
-              icon="eye"
-              label={isRevealed ? "Hide what I type" : "Show what I type"}
-              color={isRevealed ? colors.text.accent : colors.text.secondary}
-              onPress={() => setIsRevealed(!isRevealed)}
-            />
-          }
         />
         {submit.error ? <Banner message={submit.error} /> : null}
         <Button label={isNew ? "Create account" : "Sign in"} busy={submit.isBusy} onPress={send} />

@@ -28,6 +28,9 @@ export function SessionRoutes(): ReactElement | null {
       <Stack.Protected guard={phase === "unpaired"}>
         <Stack.Screen name="pairing" />
       </Stack.Protected>
+      <Stack.Protected guard={phase !== "signedOut"}>
+        <Stack.Screen name="delete-account" />
+      </Stack.Protected>
       <Stack.Protected guard={phase === "signedOut"}>
         <Stack.Screen name="sign-in" />
         <Stack.Screen name="sign-up" />

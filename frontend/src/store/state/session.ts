@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { MeReply } from "@date-record/core/api/replies";
 import type { OwnUser } from "@date-record/core/records/types";
 
 /** Why the journal can't start: unreadable storage, another tab, or a page without HTTPS. */
@@ -9,7 +10,8 @@ export type Session =
   | { phase: "starting" }
   | { phase: "blocked"; obstacle: Obstacle }
   | { phase: "signedOut"; wasRevoked: boolean }
-  | { phase: "unpaired"; user: OwnUser }
+  // `restorable` is left out until the server has answered.
+  | { phase: "unpaired"; user: OwnUser; restorable?: MeReply["restorable"] }
   | { phase: "paired"; user: OwnUser; coupleId: string };
 
 export const sessionSlice = createSlice({

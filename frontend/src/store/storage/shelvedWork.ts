@@ -1,5 +1,5 @@
 import type { MeReply } from "@date-record/core/api/replies";
-import { DAYS_KEPT_AFTER_UNPAIRING } from "@date-record/core/limits";
+import { purgeTimeAfter } from "@date-record/core/retention";
 import type { Instant } from "@date-record/core/scalars";
 
 import type { Device } from "@/services/device";
@@ -8,7 +8,6 @@ import { WORK_ROOT, workFolder, type Owner } from "./workStorage";
 
 // Unsent work outlives a sign-out or an unpairing, out of sight, until the couple's purge date.
 
-const DAY_MS = 86_400_000;
 const PURGE_SUFFIX = "/purgeAt";
 
 const purgeKey = (owner: Owner): string => workFolder(owner) + PURGE_SUFFIX;
@@ -35,7 +34,7 @@ export async function datePurges(
     if (coupleId === me.couple?.id) await storage.remove([key]);
     else if (purgeAt) await storage.write([[key, JSON.stringify(purgeAt)]]);
     else if (!keys.includes(key)) {
-      const latest = Date.parse(me.serverTime) + DAYS_KEPT_AFTER_UNPAIRING * DAY_MS;
+      const latest = purgeTimeAfter(Date.parse(me.serverTime));
       await storage.write([[key, JSON.stringify(new Date(latest))]]);
     }
   }

@@ -1,6 +1,8 @@
 // Stands in for everything that needs a phone. jest-expo itself supplies an in-memory file system.
 import "react-native-gesture-handler/jestSetup";
 
+import "./googlePlay";
+
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 // expo-router's test library installs Reanimated's mock too, so the gap is filled in the mock itself.
 jest.mock("react-native-reanimated/mock", () => ({
@@ -40,7 +42,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 
 jest.mock("expo-secure-store", () => jest.requireActual("./keychain").secureStore);
-jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-crypto", () => {
+  const { hash, randomUUID } = jest.requireActual("node:crypto");
+  return {
+    ...jest.requireActual("expo-crypto/src/Crypto.types"),
+    randomUUID,
+    digestStringAsync: async (algorithm, text) => hash(algorithm, text),
+  };
+});
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-localization", () => ({
   getCalendars: jest.fn(() => [

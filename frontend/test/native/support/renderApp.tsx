@@ -43,10 +43,15 @@ afterEach(async () => {
  * Starts the real routes and store on the mocked phone, against the stand-in.
  * `user` is signed in first; `prepare` gets the device and the switches before anything runs.
  */
-export async function renderApp({ url = "/", user = undefined, prepare = undefined } = {}) {
+export async function renderApp({
+  url = "/",
+  user = undefined,
+  prepare = undefined,
+  server = STAND_IN_URL,
+} = {}) {
   // A real server answers when it will, so React must not expect every update inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  const wire = switchedNetwork(STAND_IN_URL, (uri) => Buffer.from(new File(uri).bytesSync()));
+  const wire = switchedNetwork(server, (uri) => Buffer.from(new File(uri).bytesSync()));
   const device = { ...thisDevice(), network: wire.network };
   prepare?.({ device, switches: wire.switches });
   const journal = (running = createJournal(device));

@@ -1,0 +1,3 @@
+export async function areNotificationsDenied(): Promise<boolean> {
+  return window.Notification?.permission === "denied";
+}
