@@ -6,7 +6,7 @@ import {
   type QueuedChange,
   type QueuedUpload,
 } from "./state/work";
-import { batchKey, draftKey, unsentPhotoPath } from "./storage/workStorage";
+import { batchKey, draftKey, SPENT, unsentPhotoPath } from "./storage/workStorage";
 import { ignore, type Serial } from "./tasks";
 
 export interface Revision {
@@ -59,10 +59,10 @@ export function createOutbox(scope: Scope, serial: Serial, firstOrder: number): 
     const touched = after.filter((batch) => !untouched.has(batch));
     const entries = touched.map((batch): [string, string] => [
       batchKey(owner, batch.order),
-      JSON.stringify(batch),
+      isEmpty(batch) ? SPENT : JSON.stringify(batch),
     ]);
     // In the same write, or a crash between the two would offer a saved draft again.
-    if (draft) entries.push([draftKey(owner, draft), "null"]);
+    if (draft) entries.push([draftKey(owner, draft), SPENT]);
     await device.storage.write(entries);
 
     const spent = touched.filter(isEmpty).map((batch) => batchKey(owner, batch.order));
@@ -71,6 +71,13 @@ export function createOutbox(scope: Scope, serial: Serial, firstOrder: number): 
     for (const id of photoIds(before).filter((id) => !stillQueued.has(id))) {
       await device.files.remove(unsentPhotoPath(owner, id)).catch(ignore);
     }
+  }
+
+  /** On iOS a failed write can land in part, such as the draft's erasure without the save. */
+  async function undoSave(draft?: string): Promise<void> {
+    const value = draft && scope.state().work.drafts[draft];
+    await device.storage.remove([batchKey(owner, nextOrder)]).catch(ignore);
+    if (value) await device.storage.write([[draftKey(owner, draft), JSON.stringify(value)]]);
   }
 
   const show = (batches: Batch[], settled?: string[]): void =>
@@ -83,7 +90,8 @@ export function createOutbox(scope: Scope, serial: Serial, firstOrder: number): 
         const { changes, uploads, draft } = addition;
         const after = before.map((batch) => reviseBatch(batch, addition));
         after.push({ order: nextOrder, changes, uploads });
-        await store(before, after, draft).catch((cause: unknown) => {
+        await store(before, after, draft).catch(async (cause: unknown) => {
+          await undoSave(draft).catch(ignore);
           throw new Error("Couldn't save on this device. Free some space and try again.", {
             cause,
           });

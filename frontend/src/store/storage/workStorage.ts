@@ -9,6 +9,8 @@ export interface Owner {
 }
 
 export const WORK_ROOT = "work";
+/** Marks a key as done with, in the same write as whatever replaces it. It is removed later. */
+export const SPENT = "null";
 
 /** The prefix of an owner's storage keys, and the folder of their unsent photos. */
 export const workFolder = ({ userId, coupleId }: Owner): string =>
@@ -60,6 +62,7 @@ export async function loadWork(device: Device, owner: Owner): Promise<StoredWork
   });
   work.batches.sort((a, b) => a.order - b.order);
 
+  await device.storage.remove(keys.filter((_, index) => stored[index] === SPENT)).catch(ignore);
   await sweepPhotos(device, owner, stored).catch(ignore);
   return work;
 }
