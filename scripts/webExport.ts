@@ -23,6 +23,7 @@ const SOURCES = [
   "frontend/babel.config.js",
   "frontend/index.ts",
   "frontend/metro.config.js",
+  "frontend/plugins",
   "frontend/public/index.html",
   "frontend/src",
 ];
