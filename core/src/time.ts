@@ -23,7 +23,9 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** When the wall in `zone` shows this. A skipped time moves forward; a repeated one is the first. */
 export function epochAt(date: PlainDate, time: PlainTime, zone: string): number {
-  return moment.tz(`${date}T${time}`, "YYYY-MM-DDTHH:mm", zone).valueOf();
+  // Asking the zone for its offset is many times quicker than building a moment.
+  const digits = Date.parse(`${date}T${time}:00Z`);
+  return digits + Math.round((moment.tz.zone(zone)?.parse(digits) ?? 0) * MINUTE_MS);
 }
 
 export function addDays(date: PlainDate, days: number): PlainDate {

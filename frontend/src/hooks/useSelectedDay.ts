@@ -6,6 +6,8 @@ import { plainDateSchema, type PlainDate } from "@date-record/core/scalars";
 
 type Params = { day?: string };
 
+const SHOWN_WITHIN_MS = 300;
+
 /**
  * The calendar's selected day. It is today whenever the tab is opened or the date turns, unless
  * the address asks for a `day`. A visit to an entry leaves it as it was.
@@ -22,9 +24,12 @@ export function useSelectedDay(today: PlainDate): [PlainDate, (day: PlainDate) =
     else if (seen.today !== today) setChosen(null);
   }
 
-  // Used once, so that the tab doesn't open on that day again.
+  // Used once, so that the tab doesn't open on that day again. Dropping it redraws every
+  // navigator, so that waits until the day is on screen.
   useEffect(() => {
-    if (asked) navigation.setParams({ day: undefined });
+    if (!asked) return;
+    const timer = setTimeout(() => navigation.setParams({ day: undefined }), SHOWN_WITHIN_MS);
+    return () => clearTimeout(timer);
   }, [asked, navigation]);
 
   useEffect(() => {

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, Text, View } from "react-native";
 
 import type { PlainDate } from "@date-record/core/scalars";
 
-import { Txt } from "@/components/ui/Txt";
 import { feelTap } from "@/services/haptics";
-import { colors, motion, radius, size } from "@/theme/tokens";
+import { colors, motion, radius, size, typeScale } from "@/theme/tokens";
 import { formatCount, formatDate } from "@/utils/format";
 
 export interface DayMarks {
@@ -21,6 +20,7 @@ export interface DayMarks {
 type Props = { marking?: DayMarks };
 
 const DISC = 34;
+const RING = 1;
 const DOT = 5;
 
 function spoken({ date, isToday, entryCount, specialCount }: DayMarks): string {
@@ -50,38 +50,44 @@ export function DayCell({ marking }: Props): ReactElement | null {
       }}
       style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
-      <View style={[styles.disc, isToday && styles.today, isSelected && styles.selected]}>
-        <Txt
-          variant={isToday || isSelected ? "strong" : "body"}
-          tone={isSelected ? "onAccent" : isToday ? "accent" : "main"}
-          maxFontSizeMultiplier={1.4}
-        >
-          {formatCount(Number(date.slice(8)))}
-        </Txt>
-      </View>
-      <View style={styles.dots}>
-        {dotColors.map((backgroundColor) => (
-          <View key={backgroundColor} testID="dot" style={[styles.dot, { backgroundColor }]} />
-        ))}
-      </View>
+      <Text
+        maxFontSizeMultiplier={1.4}
+        style={[styles.disc, isToday && styles.today, isSelected && styles.selected]}
+      >
+        {formatCount(Number(date.slice(8)))}
+      </Text>
+      {dotColors.length > 0 && (
+        <View style={styles.dots}>
+          {dotColors.map((backgroundColor) => (
+            <View key={backgroundColor} testID="dot" style={[styles.dot, { backgroundColor }]} />
+          ))}
+        </View>
+      )}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: "stretch", alignItems: "center", minHeight: size.target + 2, gap: 3 },
+  cell: { alignSelf: "stretch", alignItems: "center", minHeight: size.button, gap: 2 },
   pressed: { opacity: motion.pressedOpacity, transform: [{ scale: motion.pressedScale }] },
   disc: {
-    width: DISC,
-    height: DISC,
-    alignItems: "center",
-    justifyContent: "center",
+    ...typeScale.body,
+    minWidth: DISC,
+    paddingVertical: (DISC - typeScale.body.lineHeight) / 2 - RING,
+    textAlign: "center",
+    color: colors.text.main,
     borderRadius: radius.pill,
-    borderWidth: 1.5,
+    borderWidth: RING,
     borderColor: colors.clear,
+    overflow: "hidden",
   },
-  today: { borderColor: colors.accent.icon },
-  selected: { borderColor: colors.accent.fill, backgroundColor: colors.accent.fill },
+  today: { ...typeScale.strong, color: colors.text.accent, borderColor: colors.accent.icon },
+  selected: {
+    ...typeScale.strong,
+    color: colors.text.onAccent,
+    borderColor: colors.accent.fill,
+    backgroundColor: colors.accent.fill,
+  },
   dots: { flexDirection: "row", gap: 3 },
   dot: { width: DOT, height: DOT, borderRadius: radius.pill },
 });

@@ -56,7 +56,7 @@ export function EntryForm({ entry, day }: Props): ReactElement {
     if (entry) return reviseEntry(space, entry, draft.value, zone).then(goBack);
     const values = { title, span, placeId, isAppointment, reminderLeadMin };
     const startDay = await addEntry(space, values, zone);
-    router.dismissTo({ pathname: "/calendar", params: { day: startDay } });
+    router.dismissTo({ pathname: "/calendar", params: startDay === day ? {} : { day: startDay } });
   }
 
   const removal = entry && {

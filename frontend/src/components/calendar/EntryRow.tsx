@@ -16,7 +16,7 @@ type Props = { entry: Entry; day: PlainDate; zone: string };
 export const EntryRow = memo(function EntryRow({ entry, day, zone }: Props): ReactElement {
   const place = useRecord("place", entry.placeId);
   const author = usePerson(entry.authorId);
-  const facts = [hoursOn(day, entry, zone), entry.isAppointment && "Together", place?.name];
+  const facts = [hoursOn(day, entry, zone), entry.isAppointment && "Appointment", place?.name];
   return (
     <RowCard
       recordId={entry.id}

@@ -1,20 +1,21 @@
-import { useState, type ComponentProps, type ReactElement } from "react";
+import { memo, useState, type ComponentProps, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 // The package's index would also load its agenda, timeline and list views.
 import Calendar from "react-native-calendars/src/calendar";
 
 import type { Day } from "@date-record/core/calendar/month";
 import type { PlainDate } from "@date-record/core/scalars";
-import { addDays, monthStart } from "@date-record/core/time";
+import { monthStart } from "@date-record/core/time";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Txt } from "@/components/ui/Txt";
 import { useSpace } from "@/hooks/useJournal";
 import { weekStart } from "@/services/weekStart";
-import { colors, space } from "@/theme/tokens";
-import { formatDate, formatMonth } from "@/utils/format";
+import { colors } from "@/theme/tokens";
+import { formatMonth } from "@/utils/format";
 
 import { DayCell, type DayMarks } from "./DayCell";
+import { WeekdayRow } from "./WeekdayRow";
 
 type Props = {
   days: Day[];
@@ -25,7 +26,6 @@ type Props = {
 
 type CalendarProps = ComponentProps<typeof Calendar>;
 
-const A_SUNDAY = "2023-01-01";
 const THEME = { calendarBackground: colors.clear, weekVerticalMargin: 0 };
 /** The library's header words its months in English, so ours stands above the grid instead. */
 const noHeader = (): null => null;
@@ -39,7 +39,12 @@ function dotColorsOf({ entries, occasions }: Day, myId: string): string[] {
   return dots.filter((color) => color !== false);
 }
 
-export function MonthGrid({ days, today, selected, onSelect }: Props): ReactElement {
+export const MonthGrid = memo(function MonthGrid({
+  days,
+  today,
+  selected,
+  onSelect,
+}: Props): ReactElement {
   const { userId } = useSpace().owner;
   const [firstDay] = useState(weekStart);
   const first = monthStart(selected);
@@ -80,21 +85,7 @@ export function MonthGrid({ days, today, selected, onSelect }: Props): ReactElem
           onPress={() => turn(1)}
         />
       </View>
-      <View aria-hidden style={styles.weekdays}>
-        {Array.from({ length: 7 }, (_, column) => (
-          <Txt
-            key={column}
-            variant="eyebrow"
-            tone="secondary"
-            centered
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={styles.fill}
-          >
-            {formatDate(addDays(A_SUNDAY, firstDay + column), "weekday")}
-          </Txt>
-        ))}
-      </View>
+      <WeekdayRow firstDay={firstDay} />
       <View role="radiogroup" aria-label="Day">
         <Calendar
           key={first}
@@ -111,11 +102,10 @@ export function MonthGrid({ days, today, selected, onSelect }: Props): ReactElem
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   head: { flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
-  weekdays: { flexDirection: "row", paddingVertical: space.sm },
   grid: { paddingLeft: 0, paddingRight: 0 },
 });

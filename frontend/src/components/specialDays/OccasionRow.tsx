@@ -5,6 +5,7 @@ import { yearOf, type Occasion } from "@date-record/core/calendar/specialDays";
 import type { PlainDate } from "@date-record/core/scalars";
 
 import { RowCard } from "@/components/calendar/RowCard";
+import { Icon } from "@/components/ui/Icon";
 import { colors } from "@/theme/tokens";
 import { formatCount, formatDate } from "@/utils/format";
 
@@ -27,11 +28,11 @@ function detailOf({ kind, date, repeatsYearly, isFromProfile }: Occasion, on?: P
 
 export function OccasionRow({ occasion, on }: Props): ReactElement {
   const { id, kind, title, isFromProfile } = occasion;
+  const { icon } = KINDS.find(({ value }) => value === kind)!;
   return (
     <RowCard
       recordId={id}
-      icon={KINDS.find(({ value }) => value === kind)?.icon}
-      iconColor={colors.gold}
+      leading={<Icon name={icon} size={28} color={colors.gold} />}
       title={title}
       detail={detailOf(occasion, on)}
       onPress={isFromProfile ? undefined : () => router.navigate(`/special-days/${id}`)}

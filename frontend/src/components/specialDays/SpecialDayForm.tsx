@@ -24,6 +24,8 @@ import { KINDS } from "./kinds";
 
 type Props = { day?: SpecialDay };
 
+// With their icons, the three don't fit on one line.
+const CHOICES = KINDS.map(({ value, label }) => ({ value, label }));
 const BLANK: SpecialDayValues = { kind: "anniversary", title: "", date: null, repeatsYearly: true };
 
 export function SpecialDayForm({ day }: Props): ReactElement {
@@ -53,7 +55,13 @@ export function SpecialDayForm({ day }: Props): ReactElement {
       removal={removal}
     >
       <FieldFrame label="Kind">
-        <Chips label="Kind" options={KINDS} value={kind} onChange={(to) => change({ kind: to })} />
+        <Chips
+          label="Kind"
+          stretch
+          options={CHOICES}
+          value={kind}
+          onChange={(to) => change({ kind: to })}
+        />
       </FieldFrame>
       <TextField
         label="Title"

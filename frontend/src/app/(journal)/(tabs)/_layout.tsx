@@ -34,7 +34,8 @@ export default function TabsLayout(): ReactElement {
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         <Tabs.Screen name="index" options={tab("Map", "map")} />
         <Tabs.Screen name="album" options={tab("Album", "album")} />
-        <Tabs.Screen name="calendar" options={tab("Calendar", "calendar")} />
+        {/* Built at launch, since its first month takes longer to draw than a tap may. */}
+        <Tabs.Screen name="calendar" options={{ ...tab("Calendar", "calendar"), lazy: false }} />
         <Tabs.Screen name="notes" options={{ ...tab("Notes", "notes"), ...notesBadge }} />
         <Tabs.Screen name="settings" options={tab("Settings", "settings")} />
       </Tabs>
