@@ -61,6 +61,25 @@ describe("the queue", () => {
     expect(phone.state().work.drafts).toEqual({ memory: { text: "Half a thought" } });
   });
 
+  it.each(["/batch/", "/draft/"])("undoes a save of which only %s was written", async (part) => {
+    const { phone } = await backend.couple();
+    const { storage } = phone.device;
+    const { write } = storage;
+    phone.switches.offline = true;
+    phone.space().keepDraft("memory", { text: "Half a thought" });
+    // As AsyncStorage does on iOS: it goes on past an entry that fails.
+    storage.write = async (entries) => {
+      if (!entries.some(([key]) => key.includes("/batch/"))) return write(entries);
+      await write(entries.filter(([key]) => key.includes(part)));
+      throw new Error("Disk full");
+    };
+    const edits = [creation("place", phone.space().newId(), CAFE)];
+    await expect(phone.space().save({ edits, draft: "memory" })).rejects.toThrow(/Couldn't save/);
+    await phone.restart();
+    expect(phone.queue()).toEqual([]);
+    expect(phone.state().work.drafts).toEqual({ memory: { text: "Half a thought" } });
+  });
+
   it("drops a draft together with the save that replaces it", async () => {
     const { phone } = await backend.couple();
     phone.space().keepDraft("memory", { text: "Half a thought" });
