@@ -1,7 +1,17 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { mkdir, mkdtemp, readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
+import {
+  link,
+  mkdir,
+  mkdtemp,
+  open,
+  readdir,
+  readFile,
+  rm,
+  stat,
+  writeFile,
+} from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -31,6 +41,26 @@ const failure = (words) => ({ status: 1, stdout: "", stderr: expect.stringContai
 const success = { status: 0, stderr: "" };
 const backUp = (dir = target) => admin(server.settings, "backup", dir);
 const runFrom = (dir) => serverForTest({ DATA_DIR: dir, DATABASE_URL: "" });
+
+const storedFile = (name) => path.join(server.dataDir, "photos", ana.coupleId, name);
+const untilCopied = (name) =>
+  expect
+    .poll(() => existsSync(path.join(target, "unfinished-backup/photos", ana.coupleId, name)), {
+      timeout: 30_000,
+    })
+    .toBe(true);
+
+/** Turns a photo's file into a pipe, at which a backup waits until the result is called. */
+async function holdAt(name) {
+  const pipe = path.join(scratch, name);
+  execFileSync("mkfifo", [pipe]);
+  await rm(storedFile(name));
+  await link(pipe, storedFile(name));
+  return async () => {
+    const writer = await open(pipe, "r+");
+    onTestFinished(() => writer.close());
+  };
+}
 
 describe("reset-password", () => {
   test("gives a working password, and signs that user out of a running server", async () => {
@@ -134,6 +164,29 @@ describe("backup", () => {
     }
   });
 
+  test("a photo erased after the snapshot that names it brings on a newer snapshot", async () => {
+    const { memoryId } = await createMemory(ana);
+    const add = async () => (await upload(ana, { memoryId, position: 0 })).body.photo.id;
+    const first = await add();
+    const releaseFirst = await holdAt(`${first}.thumb`);
+    const running = backUp();
+    onTestFinished(() => void running.kill());
+    await untilCopied(`${first}.original`);
+
+    const second = await add();
+    await rm(storedFile(`${second}.full`));
+    const releaseSecond = await holdAt(`${second}.thumb`);
+    await releaseFirst();
+    await untilCopied(`${second}.original`);
+    for (const id of [first, second]) await ana.remove("photo", id);
+    const third = await add();
+    await releaseSecond();
+
+    expect(await running).toMatchObject(success);
+    expect(await photoFiles({ dataDir: target })).toEqual(filesOf(third));
+    expect(await (await runFrom(target)).dump()).toBe(await server.dump());
+  });
+
   test("an empty folder is filled, and one with anything in it is left alone", async () => {
     await mkdir(target);
     expect(await backUp()).toMatchObject(success);
@@ -146,20 +199,16 @@ describe("backup", () => {
 
   test("a lost photo file is named, and nothing is left of that backup", async () => {
     const { ids } = await fillJournal(ana, "Our own words");
-    await rm(path.join(server.dataDir, "photos", ana.coupleId, `${ids.photo}.full`));
+    await rm(storedFile(`${ids.photo}.full`));
     expect(await backUp()).toMatchObject(failure(`${ids.photo}.full`));
     expect(existsSync(target)).toBe(false);
   });
 
   test("one that is killed leaves nothing that a server could run from", async () => {
     const { ids } = await fillJournal(ana, "Our own words");
-    // Opening a pipe waits for its writer, which holds the backup halfway.
-    const file = path.join(server.dataDir, "photos", ana.coupleId, `${ids.photo}.full`);
-    await rm(file);
-    execFileSync("mkfifo", [file]);
+    await holdAt(`${ids.photo}.full`);
     const running = backUp();
-    const hasBegun = () => existsSync(path.join(target, "unfinished-backup/photos"));
-    await expect.poll(hasBegun, { timeout: 30_000 }).toBe(true);
+    await untilCopied(`${ids.photo}.original`);
     running.kill();
     await running;
     expect(await readdir(target)).toEqual(["unfinished-backup"]);
