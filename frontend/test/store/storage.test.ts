@@ -80,6 +80,23 @@ describe("unreadable storage", () => {
 });
 
 describe("the cache", () => {
+  it("writes a page that failed before the cursor moves past it", async () => {
+    const { phone, ben } = await backend.couple();
+    const ids = [];
+    for (let index = 0; index < 60; index++) ids.push(await ben.put("entry", dinner()));
+    await phone.settle();
+    phone.faults.write = (key) => key.startsWith("cache/page/");
+    await ben.remove("entry", ids[0]);
+    await phone.settle();
+    phone.faults.write = () => false;
+    await ben.remove("entry", ids[59]);
+    await phone.settle();
+
+    phone.switches.offline = true;
+    await phone.restart();
+    expect(phone.all("entry")).toHaveLength(58);
+  });
+
   it("rewrites little for one edit, and reads back whole", async () => {
     const { phone, ben } = await backend.couple();
     const ids = [];

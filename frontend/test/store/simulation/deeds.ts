@@ -24,6 +24,9 @@ async function keptPhoto({ space, image }) {
   return photo;
 }
 
+/** Padded with a character that JSON spells in six, so a short run fills many cache pages. */
+const essay = (word, length = 2000) => word.padEnd(length, "\u0001");
+
 const one = (type, space, fields) => ({ edits: [creation(type, space.newId(), fields)] });
 
 export const DEEDS = {
@@ -35,7 +38,7 @@ export const DEEDS = {
     return {
       edits: [
         known ? null : creation("place", placeId, place),
-        creation("memory", memoryId, { placeId, visitDate: "2027-01-05", text: word }),
+        creation("memory", memoryId, { placeId, visitDate: "2027-01-05", text: essay(word) }),
       ],
       photos: random.chance(30)
         ? [{ photo: await keptPhoto(scene), home: { memoryId, position: 0 } }]
@@ -56,7 +59,7 @@ export const DEEDS = {
     const photo = random.chance(20) ? await keptPhoto(scene) : null;
     const note = one("note", space, {
       title: word,
-      body: word,
+      body: essay(word, 1000),
       lat: 41,
       lon: -8,
       photoId: photo?.id,
