@@ -1,14 +1,35 @@
 import type { Position } from "../geo";
-import { STREET_LAYER, WORLD_LAYER, type TileAddress, type TileRegion } from "../tiles";
+import {
+  NAMELESS_WORLD_LAYER,
+  STREET_LAYER,
+  WORLD_LAYER,
+  type TileAddress,
+  type TileLayer,
+  type TileRegion,
+} from "../tiles";
 import { project } from "./projection";
 
 export const MIN_ZOOM = 0.5;
 export const MAX_ZOOM = STREET_LAYER.maxZoom + 2;
 
-/** From here on the world's coasts and names are too enlarged to read, and are drawn faint. */
-export const FAINT_WORLD_ZOOM = WORLD_LAYER.maxZoom + 3;
+/** From here on, a map without streets shows little but its pins. */
+export const STREETS_MISSED_ZOOM = WORLD_LAYER.maxZoom + 3;
 
-export const worldOpacity = (zoom: number): number => (zoom < FAINT_WORLD_ZOOM ? 1 : 0.15);
+export interface WorldLook {
+  layer: TileLayer;
+  opacity: number;
+}
+
+const NAMED: WorldLook = { layer: WORLD_LAYER, opacity: 1 };
+const NAMELESS: WorldLook = { layer: NAMELESS_WORLD_LAYER, opacity: 1 };
+const FAINT: WorldLook = { layer: NAMELESS_WORLD_LAYER, opacity: 0.25 };
+
+/** Enlarged, the world's names blur first. Then its coasts are so rough that they put towns at sea. */
+export function worldLookAt(zoom: number): WorldLook {
+  const enlargement = Math.round(zoom) - WORLD_LAYER.maxZoom;
+  if (enlargement <= 1) return NAMED;
+  return enlargement <= 4 ? NAMELESS : FAINT;
+}
 
 /** What a map view has tiles for. */
 export interface Coverage {

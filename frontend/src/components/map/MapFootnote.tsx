@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: 1,
     borderRadius: radius.field,
-    backgroundColor: colors.surface.scrim,
+    backgroundColor: colors.surface.bar,
   },
   scale: { flexDirection: "row", alignItems: "center", gap: space.sm },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text.main },

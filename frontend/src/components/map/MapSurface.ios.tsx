@@ -12,8 +12,8 @@ import ClusteredMapView from "react-native-map-clustering";
 import { UrlTile, type default as MapView, type Region } from "react-native-maps";
 
 import { CLUSTER_RADIUS } from "@date-record/core/map/camera";
-import { worldOpacity } from "@date-record/core/map/coverage";
-import { STREET_LAYER, TILE_PIXELS, WORLD_LAYER } from "@date-record/core/tiles";
+import { worldLookAt, type WorldLook } from "@date-record/core/map/coverage";
+import { STREET_LAYER, TILE_PIXELS } from "@date-record/core/tiles";
 
 import type { Pin } from "@/store/view/map";
 import { motion } from "@/theme/tokens";
@@ -31,13 +31,14 @@ const renderCluster = (cluster: Cluster): ReactElement => (
 );
 
 /** A changed overlay is put back on top, so both are made anew, in order, when one changes. */
-function overlays(opacity: number, hasRegions: boolean): ReactElement[] {
+function overlays({ layer, opacity }: WorldLook, hasRegions: boolean): ReactElement[] {
+  const look = `${layer.path} ${opacity}`;
   const world = (
     <UrlTile
-      key={`world ${opacity}`}
-      urlTemplate={urlTemplateOf(WORLD_LAYER)}
+      key={`world ${look}`}
+      urlTemplate={urlTemplateOf(layer)}
       tileSize={TILE_PIXELS}
-      maximumNativeZ={WORLD_LAYER.maxZoom}
+      maximumNativeZ={layer.maxZoom}
       maximumZ={BARE_ZOOM_LIMIT + 1}
       opacity={opacity}
       shouldReplaceMapContent
@@ -45,7 +46,7 @@ function overlays(opacity: number, hasRegions: boolean): ReactElement[] {
   );
   const streets = (
     <UrlTile
-      key={`streets ${opacity}`}
+      key={`streets ${look}`}
       urlTemplate={urlTemplateOf(STREET_LAYER)}
       tileSize={TILE_PIXELS}
       minimumZ={STREET_LAYER.minZoom}
@@ -59,15 +60,17 @@ function overlays(opacity: number, hasRegions: boolean): ReactElement[] {
 export const MapSurface = memo(function MapSurface(props: SurfaceProps): ReactElement | null {
   const { label, pins, viewport, aim, isAnimated, onCoverage, onRest, onPinsPress } = props;
   const map = useRef<MapView>(null);
+  const isTouched = useRef(false);
   const [coverage] = useState(readCoverage);
-  const [restOpacity, setRestOpacity] = useState<number | null>(null);
-  const opacity = restOpacity ?? worldOpacity(aim?.zoom ?? 0);
+  const [restLook, setRestLook] = useState<WorldLook | null>(null);
+  const look = restLook ?? worldLookAt(aim?.zoom ?? 0);
 
   useEffect(() => onCoverage(coverage), [onCoverage, coverage]);
 
-  const moveTo = useEffectEvent((to: Aim) =>
-    map.current?.animateToRegion(regionOf(to, viewport), isAnimated ? motion.entranceMs : 0),
-  );
+  const moveTo = useEffectEvent((to: Aim) => {
+    isTouched.current = false;
+    map.current?.animateToRegion(regionOf(to, viewport), isAnimated ? motion.entranceMs : 0);
+  });
   useEffect(() => {
     // The first aim is the initial region.
     if (aim && aim.turn > 0) moveTo(aim);
@@ -83,14 +86,14 @@ export const MapSurface = memo(function MapSurface(props: SurfaceProps): ReactEl
   );
   // The wrapper clusters everything again whenever its children are a new list.
   const children = useMemo(
-    () => [...overlays(opacity, coverage.regions.length > 0), ...markers],
-    [opacity, coverage, markers],
+    () => [...overlays(look, coverage.regions.length > 0), ...markers],
+    [look, coverage, markers],
   );
 
   function rest(region: Region): void {
     const camera = cameraOf(region, viewport);
-    setRestOpacity(worldOpacity(camera.zoom));
-    onRest(camera);
+    setRestLook(worldLookAt(camera.zoom));
+    onRest(camera, isTouched.current);
   }
 
   if (!aim) return null;
@@ -100,6 +103,7 @@ export const MapSurface = memo(function MapSurface(props: SurfaceProps): ReactEl
       mapRef={(view) => (map.current = view as unknown as MapView)}
       aria-label={label}
       initialRegion={regionOf(aim, viewport)}
+      onTouchStart={() => (isTouched.current = true)}
       onRegionChangeComplete={rest}
       onPress={({ nativeEvent: { coordinate } }) =>
         props.onGroundPress(coordinate.latitude, coordinate.longitude)

@@ -11,13 +11,13 @@ import {
   type Camera,
   type Viewport,
 } from "@date-record/core/map/camera";
-import { FAINT_WORLD_ZOOM, hasStreets, type Coverage } from "@date-record/core/map/coverage";
+import { STREETS_MISSED_ZOOM, hasStreets, type Coverage } from "@date-record/core/map/coverage";
 import { metresPerPoint } from "@date-record/core/map/projection";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { useSteadyCallback } from "@/hooks/useSteadyCallback";
 import type { Pin } from "@/store/view/map";
-import { mapColors, space } from "@/theme/tokens";
+import { colors, mapColors, space } from "@/theme/tokens";
 
 import { MapFootnote } from "./MapFootnote";
 import { MapSurface } from "./MapSurface";
@@ -44,7 +44,7 @@ type Props = {
 
 const NO_PINS: Pin[] = [];
 /** In points. A map comes to rest on whole pixels, a little off where it was sent. */
-const DRIFT = 3;
+const DRIFT = 1;
 
 export function PlaceMap(props: Props): ReactElement {
   const { label, pins = NO_PINS, focus, bareZoom, onOpen, onPan, onZoom, children } = props;
@@ -71,11 +71,12 @@ export function PlaceMap(props: Props): ReactElement {
     onZoom?.();
   }
 
-  const rest = useSteadyCallback((now: Camera) => {
+  const rest = useSteadyCallback((now: Camera, isByUser: boolean) => {
     if (!camera || !coverage) return;
     const { lat, lon, zoom } = now;
-    if (distanceM(camera, now) > DRIFT * metresPerPoint(lat, zoom)) onPan?.({ lat, lon });
-    if (Math.abs(zoom - camera.zoom) > ZOOM_STEP) onZoom?.();
+    const hasPanned = distanceM(camera, now) > DRIFT * metresPerPoint(lat, zoom);
+    if (isByUser && hasPanned) onPan?.({ lat, lon });
+    if (isByUser && Math.abs(zoom - camera.zoom) > ZOOM_STEP) onZoom?.();
     const allowed = withinLimits(now, coverage);
     if (zoom > allowed.zoom + ZOOM_STEP) moveTo(allowed);
     else setCamera(now);
@@ -123,13 +124,25 @@ export function PlaceMap(props: Props): ReactElement {
       )}
       {children}
       <View style={styles.buttons}>
-        <IconButton disc icon="plus" label="Zoom in" onPress={() => zoomBy(1)} />
-        <IconButton disc icon="minus" label="Zoom out" onPress={() => zoomBy(-1)} />
+        <IconButton
+          disc
+          icon="plus"
+          label="Zoom in"
+          onPress={() => zoomBy(1)}
+          style={styles.button}
+        />
+        <IconButton
+          disc
+          icon="minus"
+          label="Zoom out"
+          onPress={() => zoomBy(-1)}
+          style={styles.button}
+        />
       </View>
       {camera && coverage && (
         <MapFootnote
           camera={camera}
-          lacksStreets={camera.zoom >= FAINT_WORLD_ZOOM && !hasStreets(camera, coverage.regions)}
+          lacksStreets={camera.zoom >= STREETS_MISSED_ZOOM && !hasStreets(camera, coverage.regions)}
         />
       )}
     </View>
@@ -138,5 +151,6 @@ export function PlaceMap(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden", backgroundColor: mapColors.land },
+  button: { backgroundColor: colors.surface.bar },
   buttons: { position: "absolute", top: space.sm, right: space.sm, gap: space.xs },
 });

@@ -17,8 +17,8 @@ export interface SurfaceProps {
   aim: Aim | null;
   isAnimated: boolean;
   onCoverage(coverage: Coverage): void;
-  /** The map has come to rest. */
-  onRest(camera: Camera): void;
+  /** The map has stopped. It can stop off its aim, near a pole for one, with no user involved. */
+  onRest(camera: Camera, isByUser: boolean): void;
   /** One pin, or all those in a cluster. */
   onPinsPress(ids: string[]): void;
   onGroundPress(lat: number, lon: number): void;

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
-    backgroundColor: colors.surface.raised,
+    backgroundColor: colors.surface.bar,
   },
 });

@@ -41,9 +41,11 @@ export function createView(element: HTMLElement, props: () => SurfaceProps): Map
   let turn: number | null = null;
   let isZooming = false;
   let waiting: Aim | null = null;
+  let isByUser = false;
   let isRemoved = false;
 
   function go(aim: Aim, animate: boolean): void {
+    isByUser = false;
     const lon = animate ? longitudeNear(aim.lon, map.getCenter().lng) : aim.lon;
     map.setView([aim.lat, lon], aim.zoom, animate ? {} : { animate: false });
   }
@@ -55,6 +57,9 @@ export function createView(element: HTMLElement, props: () => SurfaceProps): Map
     props().onCoverage({ regions, bareZoomLimit: MAX_ZOOM });
   });
 
+  for (const input of ["pointerdown", "keydown", "wheel"]) {
+    element.addEventListener(input, () => (isByUser = true), { capture: true, passive: true });
+  }
   map.on("zoomanim", () => (isZooming = true));
   map.on("moveend", () => {
     const next = waiting;
@@ -62,7 +67,7 @@ export function createView(element: HTMLElement, props: () => SurfaceProps): Map
     pinLayer.draw();
     if (next) return go(next, false);
     const { lat, lng } = map.getCenter();
-    props().onRest({ lat, lon: longitudeNear(lng, 0), zoom: map.getZoom() });
+    props().onRest({ lat, lon: longitudeNear(lng, 0), zoom: map.getZoom() }, isByUser);
   });
   map.on("click", ({ latlng }) => props().onGroundPress(latlng.lat, longitudeNear(latlng.lng, 0)));
 

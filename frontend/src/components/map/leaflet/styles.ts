@@ -5,7 +5,9 @@ import { PIN_SIZE } from "../pinLooks";
 // Android's web view doesn't have the app's fonts, and uses the system's.
 export const STYLES = `
 .place-map.leaflet-container {
-  position: absolute; inset: 0; background: ${mapColors.land}; outline-offset: -2px;
+  position: absolute; inset: 0; background: ${mapColors.water}; outline-offset: -2px;
+  /* Keeps Leaflet's high z-indexes from rising over the map's own buttons. */
+  z-index: 0;
   font: 12px/16px ${fonts.semibold}, system-ui, sans-serif;
 }
 .place-map .pin {
@@ -28,7 +30,7 @@ export const STYLES = `
   position: absolute; top: ${size.target - 3}px; left: 50%; translate: -50%;
   box-sizing: border-box; max-width: ${PIN_SIZE.nameWidth}px; padding: 2px 8px; border-radius: 999px;
   overflow: hidden; text-overflow: ellipsis; white-space: nowrap; unicode-bidi: plaintext;
-  background: ${colors.surface.raised}; color: ${colors.text.main};
+  background: ${colors.surface.bar}; color: ${colors.text.main};
 }
 .place-map .crowded:not(:hover, :focus-visible) .name { display: none; }
 `;

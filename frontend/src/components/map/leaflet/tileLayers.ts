@@ -1,10 +1,10 @@
 import { GridLayer, TileLayer, type Coords, type DoneCallback } from "leaflet";
 
 import {
-  FAINT_WORLD_ZOOM,
+  STREETS_MISSED_ZOOM,
   hasStreetTile,
   MAX_ZOOM,
-  worldOpacity,
+  worldLookAt,
 } from "@date-record/core/map/coverage";
 import {
   MANIFEST_FILE,
@@ -12,7 +12,6 @@ import {
   TILE_PIXELS,
   tilePath,
   TILES_FOLDER,
-  WORLD_LAYER,
   type TileAddress,
   type TileManifest,
   type TileRegion,
@@ -39,6 +38,7 @@ export function loadRegions(): Promise<TileRegion[]> {
 
 /** Gives ground without streets something that shows it moving and scaling. */
 function drawGrid(pen: CanvasRenderingContext2D): void {
+  pen.globalAlpha = 0.7;
   pen.fillStyle = colors.line.hairline;
   for (let at = 0; at < TILE_PIXELS; at += TILE_PIXELS / GRID_LINES) {
     pen.fillRect(at, 0, 2, TILE_PIXELS);
@@ -52,7 +52,8 @@ export class WorldLayer extends GridLayer {
     const canvas = document.createElement("canvas");
     canvas.width = canvas.height = TILE_PIXELS;
     const pen = canvas.getContext("2d")!;
-    const level = Math.min(z, WORLD_LAYER.maxZoom);
+    const { layer, opacity } = worldLookAt(z);
+    const level = Math.min(z, layer.maxZoom);
     const parts = 2 ** (z - level);
     const side = TILE_PIXELS / parts;
     const image = new Image();
@@ -60,18 +61,18 @@ export class WorldLayer extends GridLayer {
     const draw = (isLoaded: boolean): void => {
       pen.fillStyle = mapColors.land;
       pen.fillRect(0, 0, TILE_PIXELS, TILE_PIXELS);
-      if (!isLoaded || z >= FAINT_WORLD_ZOOM) drawGrid(pen);
       if (isLoaded) {
         const [left, top] = [(x % parts) * side, (y % parts) * side];
-        pen.globalAlpha = worldOpacity(z);
+        pen.globalAlpha = opacity;
         pen.drawImage(image, left, top, side, side, 0, 0, TILE_PIXELS, TILE_PIXELS);
       }
+      if (!isLoaded || z >= STREETS_MISSED_ZOOM) drawGrid(pen);
       done(undefined, canvas);
     };
     image.onload = () => draw(true);
     image.onerror = () => draw(false);
     const source = { z: level, x: Math.floor(x / parts), y: Math.floor(y / parts) };
-    image.src = TILES_URL + tilePath(WORLD_LAYER, source);
+    image.src = TILES_URL + tilePath(layer, source);
     return canvas;
   }
 }
@@ -89,9 +90,9 @@ export class StreetLayer extends TileLayer {
 
   protected override createTile(coords: Coords & TileAddress, done: DoneCallback): HTMLElement {
     if (hasStreetTile(coords, this.regions)) return super.createTile(coords, done);
-    // Leaflet treats each of this layer's tiles as an image, so a missing one is an empty image.
+    // Leaflet treats each of this layer's tiles as an image, so a missing one is a hidden image.
     const nothing = new Image();
-    nothing.alt = "";
+    nothing.style.display = "none";
     queueMicrotask(() => done(undefined, nothing));
     return nothing;
   }
