@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -23,6 +24,7 @@ export function EntryFacts({ entry, zone }: Props): ReactElement {
           icon={place.category}
           iconColor={categoryColors[place.category]}
           title={place.name}
+          onPress={() => router.navigate(`/place/${place.id}`)}
         />
       )}
       {entry.isAppointment && (

@@ -10,6 +10,7 @@ import { monthStart } from "@date-record/core/time";
 import { IconButton } from "@/components/ui/IconButton";
 import { Txt } from "@/components/ui/Txt";
 import { useSpace } from "@/hooks/useJournal";
+import { speak } from "@/services/screenReader";
 import { weekStart } from "@/services/weekStart";
 import { colors } from "@/theme/tokens";
 import { formatMonth } from "@/utils/format";
@@ -63,6 +64,7 @@ export const MonthGrid = memo(function MonthGrid({
 
   function turn(months: number): void {
     const next = monthStart(first, months);
+    speak(formatMonth(next));
     onSelect(next === monthStart(today) ? today : next);
   }
 
@@ -75,7 +77,7 @@ export const MonthGrid = memo(function MonthGrid({
           color={colors.accent.icon}
           onPress={() => turn(-1)}
         />
-        <Txt variant="cardTitle" heading={2} aria-live="polite" centered style={styles.fill}>
+        <Txt variant="cardTitle" heading={2} centered style={styles.fill}>
           {formatMonth(first)}
         </Txt>
         <IconButton
