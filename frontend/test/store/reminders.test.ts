@@ -1,10 +1,14 @@
 import { expect, test, vi } from "vitest";
 
+import { thisDevice } from "@/services/thisDevice";
 import { reviseEntry } from "@/store/actions/calendar";
+import { appJournal, catchUp } from "@/store/appJournal";
 import { amendment, deletion } from "@/store/edits";
 import { selectMe } from "@/store/view/people";
 
 import { dinner, standIn } from "./phones";
+
+vi.mock("@/services/thisDevice", () => ({ thisDevice: vi.fn() }));
 
 const backend = standIn();
 const HOUR = 3_600_000;
@@ -55,6 +59,16 @@ test("no reminder remains for an entry edited offline and deleted by the partner
   await ben.remove("entry", id);
   phone.switches.offline = false;
   expect(await synced(phone)).toEqual([]);
+});
+
+test("a background run sets the partner's reminder before it ends, with no timer", async () => {
+  const { ben, phone } = await backend.couple();
+  await phone.journal.stop();
+  await ben.put("entry", withLead());
+  vi.mocked(thisDevice).mockReturnValue(phone.device);
+  await catchUp();
+  await appJournal().stop();
+  expect(held(phone)).toEqual(["2031-05-20T17:00"]);
 });
 
 test("a save doesn't wait for reminders, and only the difference reaches the device", async () => {
