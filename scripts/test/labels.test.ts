@@ -44,7 +44,7 @@ test("a name reads from left to right whichever way its street runs", () => {
 
 test.each([
   ["is too short", inPoints([100, 100], [130, 100])],
-  ["doubles back", inPoints([100, 100], [178, 100], [100, 101])],
+  ["doubles back", inPoints([106, 100], [100, 100], [190, 100])],
   ["runs off the region", inPoints([210, 100], [310, 100])],
 ])("no name is squeezed onto a street that %s", (_problem, line) => {
   const board = new LabelBoard(0, [GLOBE]);

@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import { existsSync, readdirSync, readFileSync, truncateSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
@@ -5,6 +6,7 @@ import { describe, expect, test } from "vitest";
 
 import { cafeNode, writeExtract, type ExtractElement } from "../../backend/test/support/osmExtract";
 import { realData } from "../../backend/test/support/realData";
+import { ROOT } from "../run";
 import { addRegion } from "../tiles/addRegion";
 import { readManifest, type TileFolders } from "../tiles/folders";
 import { copyTilesIfStale } from "../webExport";
@@ -217,6 +219,20 @@ test("a failure while drawing leaves the tiles as they were", async () => {
   await expect(addRegion(file, folders, failLate)).rejects.toThrow("No space left");
   expect(contentsOf(folders.output)).toEqual(before);
   expect(readdirSync(folders.work)).toEqual(["regions"]);
+});
+
+test("the command looks for its file where the user stood, and fails with the cause", () => {
+  const here = scratch();
+  writeFileSync(join(here, "notes.txt"), "Not a map at all");
+  const args = ["--import", "tsx", "scripts/tiles/main.ts", "notes.txt"];
+  const env = { ...process.env, INIT_CWD: here };
+  const { status, stderr } = spawnSync(process.execPath, args, {
+    cwd: ROOT,
+    env,
+    encoding: "utf8",
+  });
+  expect(stderr).toContain(`${join(here, "notes.txt")} is not an OpenStreetMap extract`);
+  expect(status).toBe(1);
 });
 
 test("the web app's copy follows the tiles", async () => {

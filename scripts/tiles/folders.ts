@@ -35,7 +35,7 @@ export async function readManifest(output: string): Promise<TileManifest> {
 /** Lends a folder to draw in, so that the app never sees half a map. */
 export async function withDraft(
   work: string,
-  use: (draft: string) => Promise<void>,
+  draw: (draft: string) => Promise<void>,
 ): Promise<void> {
   await mkdir(work, { recursive: true });
   for (const name of await readdir(work)) {
@@ -49,7 +49,7 @@ export async function withDraft(
   }
   const draft = await mkdtemp(join(work, DRAFT_PREFIX));
   try {
-    await use(draft);
+    await draw(draft);
   } finally {
     await rm(draft, { recursive: true, force: true });
   }

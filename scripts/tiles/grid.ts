@@ -1,4 +1,5 @@
 import type { Position } from "@date-record/core/geo";
+import { project as projectOnMap } from "@date-record/core/map/projection";
 import type { Bounds, TileAddress, TileLayer } from "@date-record/core/tiles";
 
 /** On the Web Mercator square, which runs from 0 to 1 eastward and southward, unless said otherwise. */
@@ -13,11 +14,10 @@ export interface Box {
 }
 
 export const GLOBE: Box = { left: 0, top: 0, right: 1, bottom: 1 };
-export const MAX_LATITUDE = 85.0511;
 
-export function project({ lat, lon }: Position): Point {
-  const sine = Math.sin((Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * Math.PI) / 180);
-  return [(lon + 180) / 360, 0.5 - Math.atanh(sine) / (2 * Math.PI)];
+export function project(position: Position): Point {
+  const { x, y } = projectOnMap(position);
+  return [x, y];
 }
 
 export function boxOfBounds({ west, south, east, north }: Bounds): Box {

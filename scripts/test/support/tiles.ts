@@ -5,10 +5,11 @@ import sharp from "sharp";
 
 import type { ExtractElement } from "../../../backend/test/support/osmExtract";
 import { mapColors } from "../../../frontend/src/theme/colors";
+import type { TileFolders } from "../../tiles/folders";
 
 export type Spot = [lat: number, lon: number];
 
-export const foldersIn = (root: string) => ({
+export const foldersIn = (root: string): TileFolders => ({
   output: join(root, "tiles"),
   work: join(root, "work"),
 });
@@ -47,7 +48,12 @@ export function colorName([red, green, blue, alpha]: Uint8Array): string {
   return Object.entries(mapColors).sort(([, a], [, b]) => distance(a) - distance(b))[0][0];
 }
 
-export async function colorAt(output: string, spot: Spot, z = 16, layer = STREET_LAYER) {
+export async function colorAt(
+  output: string,
+  spot: Spot,
+  z = 16,
+  layer = STREET_LAYER,
+): Promise<string> {
   const [x, y] = tileCoordinates(spot, z);
   const [left, top] = [x, y].map((at) => Math.floor((at % 1) * TILE_PIXELS));
   const file = join(output, tilePath(layer, { z, x: Math.floor(x), y: Math.floor(y) }));
