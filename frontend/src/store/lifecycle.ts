@@ -34,6 +34,7 @@ export function createLifecycle(device: Device, publicApi: Api): Lifecycle {
   const { store } = persisted;
   const spaces = createSpaceSwitch(device, persisted, cacheStorage, () => void current?.sync());
   const step = createSerial();
+  const inquiry = createSerial();
   let current: SignedIn | null = null;
   let hasAskedWhoIAm = false;
 
@@ -62,7 +63,10 @@ export function createLifecycle(device: Device, publicApi: Api): Lifecycle {
       .then(() => show({ phase: "paired", user, coupleId }), blockOnStorage);
   }
 
-  async function refresh(signedIn: SignedIn): Promise<void> {
+  // One question at a time, or a slow "unpaired" could land after "paired" and undo it.
+  const refresh = (signedIn: SignedIn): Promise<void> => inquiry(() => followServer(signedIn));
+
+  async function followServer(signedIn: SignedIn): Promise<void> {
     const me = await signedIn.api.me();
     await step(async () => {
       if (signedIn !== current) return;

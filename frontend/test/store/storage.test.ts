@@ -179,6 +179,14 @@ describe("whose work it is", () => {
     await expectDelivery(scene);
   });
 
+  it("erases it on hearing that the journal is gone for good", async () => {
+    const { phone, ben } = await phoneWithUnsentMemory();
+    await ben.call("DELETE", "/me", { password: ben.password });
+    phone.switches.offline = false;
+    await phone.settle();
+    expect([...phone.values.keys(), ...phone.files.keys()]).toEqual(["account"]);
+  });
+
   it("erases it with the account", async () => {
     const { phone, ana } = await phoneWithUnsentMemory();
     Object.assign(phone.switches, { only: ({ path }) => path !== "/me" });

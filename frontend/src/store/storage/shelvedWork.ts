@@ -1,5 +1,4 @@
 import type { MeReply } from "@date-record/core/api/replies";
-import { purgeTimeAfter } from "@date-record/core/retention";
 import type { Instant } from "@date-record/core/scalars";
 
 import type { Device } from "@/services/device";
@@ -21,11 +20,9 @@ export function eraseUserWork(device: Device, userId: string): Promise<void> {
   return eraseFolder(device, `${WORK_ROOT}/${userId}`);
 }
 
-/** Dates the work of each couple that the user has left, and undates the active couple's. */
-export async function datePurges(
-  { storage }: Device,
-  me: MeReply & { serverTime: Instant },
-): Promise<void> {
+/** Dates the work of a couple that can still return, and erases that of one that can't. */
+export async function datePurges(device: Device, me: MeReply): Promise<void> {
+  const { storage } = device;
   const userId = me.user.id;
   const keys = (await storage.keys()).filter((key) => key.startsWith(`${WORK_ROOT}/${userId}/`));
   for (const coupleId of new Set(keys.map((key) => key.split("/")[2]!))) {
@@ -33,10 +30,7 @@ export async function datePurges(
     const purgeAt = me.restorable.find((couple) => couple.coupleId === coupleId)?.purgeAt;
     if (coupleId === me.couple?.id) await storage.remove([key]);
     else if (purgeAt) await storage.write([[key, JSON.stringify(purgeAt)]]);
-    else if (!keys.includes(key)) {
-      const latest = purgeTimeAfter(Date.parse(me.serverTime));
-      await storage.write([[key, JSON.stringify(new Date(latest))]]);
-    }
+    else await eraseFolder(device, workFolder({ userId, coupleId }));
   }
 }
 
