@@ -27,6 +27,9 @@ const SUBJECTS: Record<WritableType, string> = {
   photo: "A photo",
 };
 
+/** The server names the field for programs; people need only the sentence. */
+const FIELD_PREFIX = /^[\w.]+: /;
+
 /** The rest of the tab stays in reach under it, however large the text. */
 const MOST_OF_WINDOW = 0.4;
 
@@ -60,7 +63,7 @@ export function RefusedChangeCard(): ReactElement | null {
             {SUBJECTS[change.type]} couldn’t be {change.op === "delete" ? "deleted" : "saved"}
           </Txt>
           <Txt variant="small" tone="secondary">
-            {change.refusal?.message}
+            {change.refusal?.message.replace(FIELD_PREFIX, "")}
           </Txt>
         </View>
         {text ? (
