@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useDeferredValue, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 
 import { selectPins, type Pin } from "@/store/view/map";
 
@@ -43,10 +43,15 @@ export function useMapPins(): MapPins {
   if (live && live !== shown.pins) setShown(withPins(shown, live));
   else if (shown.wasCovered === isShowing) setShown({ ...shown, wasCovered: !isShowing });
 
+  const keepView = useCallback(
+    () => setShown((now) => (now.isViewKept ? now : { ...now, isViewKept: true })),
+    [],
+  );
+
   return {
     pins: shown.pins,
     focus: shown.focus,
     showAll: () => setShown((now) => ({ ...now, focus: [...now.pins], isViewKept: false })),
-    keepView: () => setShown((now) => (now.isViewKept ? now : { ...now, isViewKept: true })),
+    keepView,
   };
 }

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { PlaceSheet } from "@/components/places/PlaceSheet";
@@ -9,6 +9,7 @@ import { useCoveredFoot } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/Screen";
 import { useJournalState } from "@/hooks/useJournal";
 import { useMapPins } from "@/hooks/useMapPins";
+import { useSteadyCallback } from "@/hooks/useSteadyCallback";
 import { isNotePin, type Pin } from "@/store/view/map";
 import { selectHasLoaded } from "@/store/view/people";
 import { colors } from "@/theme/tokens";
@@ -24,17 +25,18 @@ export function MapScreen(): ReactElement {
   const isLoading = useJournalState((state) => !selectHasLoaded(state) && state.link === "online");
   const hasMap = pins.length > 0 && !isLoading;
   const foot = useCoveredFoot();
+  const mapStyle = useMemo(() => [styles.map, { marginBottom: foot }], [foot]);
   const [opened, setOpened] = useState<Pin[]>([]);
   const close = (): void => setOpened([]);
 
   // Sheets are drawn above every screen, so one must not outlast its own.
   if (!useIsFocused() && opened.length > 0) close();
 
-  function open(chosen: Pin[]): void {
+  const open = useSteadyCallback((chosen: Pin[]) => {
     const [first] = chosen;
     if (first && chosen.length === 1 && isNotePin(first)) router.push(`/note/${first.id}`);
     else setOpened(chosen);
-  }
+  });
 
   return (
     <Screen
@@ -53,7 +55,7 @@ export function MapScreen(): ReactElement {
             onOpen={open}
             onPan={keepView}
             onZoom={keepView}
-            style={[styles.map, { marginBottom: foot }]}
+            style={mapStyle}
           />
         </>
       ) : (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -46,7 +46,7 @@ const NO_PINS: Pin[] = [];
 /** In points. A map comes to rest on whole pixels, a little off where it was sent. */
 const DRIFT = 1;
 
-export function PlaceMap(props: Props): ReactElement {
+export const PlaceMap = memo(function PlaceMap(props: Props): ReactElement {
   const { label, pins = NO_PINS, focus, bareZoom, onOpen, onPan, onZoom, children } = props;
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [coverage, setCoverage] = useState<Coverage | null>(null);
@@ -147,7 +147,7 @@ export function PlaceMap(props: Props): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden", backgroundColor: mapColors.land },

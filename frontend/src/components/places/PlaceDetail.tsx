@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
@@ -28,6 +28,8 @@ export function PlaceDetail({ place, onDeleted }: Props): ReactElement {
   const memories = useJournalState((state) => selectMemoriesAt(state, place.id), shallowEqual);
   const confirm = useConfirm();
   const deleting = useSubmit();
+  // The tap is answered with the name; the rest is drawn while the sheet starts to slide in.
+  const isUnderway = useDeferredValue(true, false);
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -38,9 +40,11 @@ export function PlaceDetail({ place, onDeleted }: Props): ReactElement {
     if (isSure && (await deleting.run(() => deletePlace(journal, place)))) onDeleted();
   }
 
+  const heading = <PlaceHeading place={place} visits={memories.length} />;
+  if (!isUnderway) return heading;
   return (
     <>
-      <PlaceHeading place={place} visits={memories.length} />
+      {heading}
       <RatingPair placeId={place.id} />
       {memories.length > 0 && (
         <View style={styles.memories}>

@@ -37,7 +37,13 @@ export function RatingPair({ placeId }: Props): ReactElement {
             <Txt variant="figure" maxFontSizeMultiplier={1.3} style={styles.figure}>
               {match}%
             </Txt>
-            <Txt variant="eyebrow" tone="accent" centered maxFontSizeMultiplier={1.3}>
+            <Txt
+              variant="eyebrow"
+              tone="accent"
+              style={styles.caption}
+              centered
+              maxFontSizeMultiplier={1.3}
+            >
               Taste match
             </Txt>
           </View>
@@ -70,6 +76,7 @@ const styles = StyleSheet.create({
   sides: { flexDirection: "row" },
   match: { flex: 1, alignItems: "center", justifyContent: "center" },
   figure: { fontSize: 34, lineHeight: 42 },
+  caption: { paddingHorizontal: space.sm },
   rate: {
     alignItems: "center",
     paddingTop: space.md,

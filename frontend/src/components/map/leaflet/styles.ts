@@ -10,6 +10,8 @@ export const STYLES = `
   z-index: 0;
   font: 12px/16px ${fonts.semibold}, system-ui, sans-serif;
 }
+/* Leaflet's own blending draws a bright seam where tiles overlap by part of a pixel. */
+.place-map.leaflet-container img.leaflet-tile { mix-blend-mode: normal; }
 .place-map .pin {
   width: ${size.target}px; height: ${size.target}px; border-radius: 50%;
   margin: ${-size.target / 2}px 0 0 ${-size.target / 2}px;
