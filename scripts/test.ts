@@ -31,10 +31,7 @@ const SUITES: Suite[] = [
   },
   {
     name: "the app in Chromium",
-    run() {
-      exportWebIfStale();
-      return runTool("@playwright/test", ["test", "--config", "e2e"]);
-    },
+    run: () => runTool("@playwright/test", ["test", "--config", "e2e"]),
     missing:
       !findChromium() &&
       "Install Chromium (on Debian: apt-get install chromium), or set CHROMIUM_PATH to Chrome.",
@@ -42,6 +39,7 @@ const SUITES: Suite[] = [
 ];
 
 await buildWorldIfMissing(APP_TILES, progressPrinter());
+exportWebIfStale();
 
 const outcomes = SUITES.map(({ name, run, missing }) => {
   if (missing) return { isFine: !process.env.CI, line: `left out: ${name}. ${missing}` };

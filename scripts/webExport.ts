@@ -15,6 +15,8 @@ import { TILES_FOLDER } from "@date-record/core/tiles";
 import { FRONTEND, ROOT, runTool } from "./run";
 import { APP_TILES } from "./tiles/folders";
 
+export const WEB_EXPORT = resolve(process.env.WEB_DIR ?? join(FRONTEND, "dist"));
+
 const SOURCES = [
   "package-lock.json",
   "core/src",
@@ -60,14 +62,13 @@ export function copyTilesIfStale(tiles: string, webFolder: string): void {
 
 /** Exports the browser app and its map to where the backend serves them, unless they are current. */
 export function exportWebIfStale(): void {
-  const folder = resolve(process.env.WEB_DIR ?? join(FRONTEND, "dist"));
   const sources = SOURCES.map((source) => join(ROOT, source));
-  whenChanged(sources, join(folder, ".sources"), () => {
+  whenChanged(sources, join(WEB_EXPORT, ".sources"), () => {
     console.log("Building the app for the browser. The first time takes a minute or two.");
-    const args = ["export", "--platform", "web", "--output-dir", folder];
+    const args = ["export", "--platform", "web", "--output-dir", WEB_EXPORT];
     if (!runTool("expo", args, { cwd: FRONTEND })) {
       throw new Error("The browser build failed; the reason is above.");
     }
   });
-  copyTilesIfStale(APP_TILES.output, folder);
+  copyTilesIfStale(APP_TILES.output, WEB_EXPORT);
 }
