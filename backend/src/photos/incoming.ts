@@ -1,4 +1,14 @@
-import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from "node:fs/promises";
+import {
+  mkdir,
+  mkdtemp,
+  open,
+  readdir,
+  rename,
+  rm,
+  stat,
+  utimes,
+  writeFile,
+} from "node:fs/promises";
 import path from "node:path";
 
 import type { Sql } from "../db/database";
@@ -8,6 +18,14 @@ import type { Services } from "../services";
 import { PHOTO_VARIANTS, type PhotoVariant } from "./folder";
 
 const OWNER_ONLY = { folder: 0o700, file: 0o600 };
+
+// Servers may share the photo folder. Each keeps touching its uploads' folders, and one that nobody
+// has touched for long is a dead server's. The margin allows for clocks that disagree.
+const TOUCH_EVERY_MS = 30_000;
+const ABANDONED_AFTER_MS = 10 * 60_000;
+
+const unlessMissing = (error: NodeJS.ErrnoException): Promise<null> | null =>
+  error.code === "ENOENT" ? null : Promise.reject(error);
 
 type Storage = Pick<Services, "db" | "photoFolder">;
 
@@ -29,6 +47,8 @@ async function hasStoredFiles(sql: Sql, coupleId: string, photoId: string): Prom
  * folder's name says whose they are and it goes last, so a crash leaves a trail to every stray file.
  */
 export class IncomingPhoto {
+  private touching?: NodeJS.Timeout;
+
   private constructor(
     private readonly storage: Storage,
     private readonly dir: string,
@@ -39,20 +59,27 @@ export class IncomingPhoto {
 
   static async begin(storage: Storage, coupleId: string, photoId: string): Promise<IncomingPhoto> {
     const parent = incomingDir(storage);
-    await mkdir(parent, { recursive: true, mode: OWNER_ONLY.folder });
+    const isFirst = await mkdir(parent, { recursive: true, mode: OWNER_ONLY.folder });
+    if (isFirst) await flush(path.dirname(storage.photoFolder.root));
     const dir = await mkdtemp(path.join(parent, `${coupleId}.${photoId}.`));
-    return new IncomingPhoto(storage, dir, coupleId, photoId, false);
+    const incoming = new IncomingPhoto(storage, dir, coupleId, photoId, false);
+    // A folder that can't be touched can't be written either, which the upload reports.
+    const touch = (): unknown => utimes(dir, new Date(), new Date()).catch(() => {});
+    incoming.touching = setInterval(touch, TOUCH_EVERY_MS).unref();
+    return incoming;
   }
 
-  /** Clears up after the uploads that a stopped server left unfinished. */
-  static async abandonAll(storage: Storage): Promise<void> {
+  /** Clears up after uploads that were left unfinished, and harms none that is under way. */
+  static async sweep(storage: Storage): Promise<void> {
     const parent = incomingDir(storage);
-    const names = await readdir(parent).catch((error: NodeJS.ErrnoException) =>
-      error.code === "ENOENT" ? [] : Promise.reject(error),
-    );
-    for (const name of names) {
+    for (const name of (await readdir(parent).catch(unlessMissing)) ?? []) {
+      const dir = path.join(parent, name);
+      const touched = await stat(dir).catch(unlessMissing);
+      if (!touched) continue;
       const [coupleId = "", photoId = ""] = name.split(".");
-      await new IncomingPhoto(storage, path.join(parent, name), coupleId, photoId, true).abandon();
+      const found = new IncomingPhoto(storage, dir, coupleId, photoId, true);
+      if (Date.now() - touched.mtimeMs > ABANDONED_AFTER_MS) await found.abandon();
+      else await found.removeStrays();
     }
   }
 
@@ -85,26 +112,32 @@ export class IncomingPhoto {
 
   /** Call once the photo's row has committed. */
   finish(): Promise<void> {
+    clearInterval(this.touching);
     return rm(this.dir, { recursive: true, force: true });
   }
 
   /** Removes every file of this upload that no committed photo owns. */
   async abandon(): Promise<void> {
-    const { coupleId, photoId } = this;
-    if (this.mayHaveMoved) {
-      await this.storage.db.write(async (tx) => {
-        // A couple that is gone had its whole folder erased.
-        const couple = tx.sql.selectFrom("couples").select("id").where("id", "=", coupleId);
-        if (!(await couple.executeTakeFirst())) return;
-        // Under the lock, so that a repeat of the upload cannot be storing these same names.
-        await Journal.edit(tx, coupleId, async () => {
-          if (await hasStoredFiles(tx.sql, coupleId, photoId)) return;
-          for (const variant of PHOTO_VARIANTS)
-            await rm(this.lastingPathOf(variant), { force: true });
-        });
-      });
-    }
+    // If the database is out of reach, a later sweep must find this folder untouched.
+    clearInterval(this.touching);
+    if (this.mayHaveMoved) await this.removeStrays();
     await this.finish();
+  }
+
+  /** Removes files that were moved into place for a row that never committed. */
+  private removeStrays(): Promise<void> {
+    const { coupleId, photoId } = this;
+    return this.storage.db.write(async (tx) => {
+      // A couple that is gone had its whole folder erased.
+      const couple = tx.sql.selectFrom("couples").select("id").where("id", "=", coupleId);
+      if (!(await couple.executeTakeFirst())) return;
+      // Under the lock, so that no upload can be storing these same names.
+      await Journal.edit(tx, coupleId, async () => {
+        if (await hasStoredFiles(tx.sql, coupleId, photoId)) return;
+        for (const variant of PHOTO_VARIANTS)
+          await rm(this.lastingPathOf(variant), { force: true });
+      });
+    });
   }
 
   private lastingPathOf(variant: PhotoVariant): string {

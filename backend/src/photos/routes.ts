@@ -13,6 +13,7 @@ import { uploadPhoto } from "./upload";
 
 /** A phone that loses its signal never closes the connection, and its half file would stay. */
 const GIVE_UP_ON_SILENCE_MS = 5 * 60 * 1000;
+const SWEEP_EVERY_MS = 5 * 60 * 1000;
 
 const downloadSchema = {
   params: z.object({ id: z.string() }),
@@ -21,9 +22,14 @@ const downloadSchema = {
 
 export async function photoRoutes(app: Api, services: Services): Promise<void> {
   await app.register(multipart, { limits: FORM_LIMITS });
-  await IncomingPhoto.abandonAll(services).catch((err: unknown) =>
-    app.log.error({ err }, "Unfinished uploads could not be cleared"),
-  );
+  const sweep = (): Promise<void> =>
+    IncomingPhoto.sweep(services).catch((err: unknown) =>
+      app.log.error({ err }, "Unfinished uploads could not be cleared"),
+    );
+  let sweeping = sweep();
+  await sweeping;
+  const sweepTimer = setInterval(() => (sweeping = sweep()), SWEEP_EVERY_MS).unref();
+  app.addHook("onClose", () => (clearInterval(sweepTimer), sweeping));
 
   app.post("/photos", async (request) => {
     request.raw.setTimeout(GIVE_UP_ON_SILENCE_MS);

@@ -19,11 +19,8 @@ export async function runOnPostgres(statement: string, values: unknown[] = []) {
   await client.query(statement, values).finally(() => client.end());
 }
 
-/** A real server on loopback with storage of its own: SQLite, or a database at TEST_DATABASE_URL. */
-export async function startTestServer(
-  env: Record<string, string> = {},
-  overrides: Partial<Config> = {},
-) {
+/** An empty data folder, with an empty database of its own where TEST_DATABASE_URL is set. */
+async function emptyStorage(env: Record<string, string> = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), "date-record-"));
   const databaseName = `test_${randomUUID().replaceAll("-", "")}`;
   let databaseUrl;
@@ -31,7 +28,6 @@ export async function startTestServer(
     await runOnPostgres(`create database ${databaseName}`);
     databaseUrl = Object.assign(new URL(POSTGRES_URL), { pathname: databaseName }).href;
   }
-  const logLines: string[] = [];
   const settings = {
     DATA_DIR: dataDir,
     WEB_DIR: path.join(dataDir, "web"),
@@ -40,6 +36,20 @@ export async function startTestServer(
     DATABASE_URL: databaseUrl,
     ...env,
   };
+  async function remove() {
+    await rm(dataDir, { recursive: true, force: true });
+    if (POSTGRES_URL) await runOnPostgres(`drop database ${databaseName} with (force)`);
+  }
+  return { dataDir, databaseName, settings, remove };
+}
+
+/** A real server on loopback with storage of its own: SQLite, or a database at TEST_DATABASE_URL. */
+export async function startTestServer(
+  env: Record<string, string> = {},
+  overrides: Partial<Config> = {},
+) {
+  const { dataDir, databaseName, settings, remove } = await emptyStorage(env);
+  const logLines: string[] = [];
   const config: Config = {
     ...readConfig(settings),
     log: { write: (line) => void logLines.push(line) },
@@ -78,8 +88,7 @@ export async function startTestServer(
     },
     async close() {
       await running.close();
-      await rm(dataDir, { recursive: true, force: true });
-      if (POSTGRES_URL) await runOnPostgres(`drop database ${databaseName} with (force)`);
+      await remove();
     },
   };
   return server;
@@ -107,6 +116,13 @@ export async function serverForTest(
     await server.close();
   });
   return server;
+}
+
+/** Empty storage that is removed when the current test ends. */
+export async function storageForTest(env: Record<string, string> = {}) {
+  const storage = await emptyStorage(env);
+  onTestFinished(storage.remove);
+  return storage;
 }
 
 /** Stops `Date` at a moment, for the server as well, and leaves timers running. */
