@@ -145,6 +145,11 @@ export async function openSqlite(file: string): Promise<Database> {
   // Savepoint journals would otherwise spill private text into temporary files.
   handle.pragma("temp_store = memory");
   const db = new SqliteDatabase(handle);
-  await db.write((tx) => migrate(tx.sql));
+  try {
+    await db.write((tx) => migrate(tx.sql));
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
   return db;
 }
