@@ -16,7 +16,8 @@ function bounded(base: z.ZodString, label: string, min: number, max: number): z.
       abort: true,
     })
     .refine((text) => codePointLength(text) >= min, tooShort)
-    .refine((text) => !text.includes("\0"), `${label} can't contain a NUL character.`);
+    .refine((text) => !text.includes("\0"), `${label} can't contain a NUL character.`)
+    .meta({ minLength: min, maxLength: max });
 }
 
 const textOf = (label: string): z.ZodString => z.string(`${label} must be given as text.`);

@@ -26,7 +26,7 @@ export const FORM_LIMITS = { fileSize: PHOTO_LIMITS.bytes, fieldSize: 1024, part
 const ROOM_FOR_FIELDS = 64 * 1024;
 const WALL_CLOCK = "Expected a time without a zone, as YYYY-MM-DDTHH:mm:ss.";
 
-const fieldsSchema = z.object({
+export const fieldsSchema = z.object({
   id: idSchema,
   memoryId: idSchema.optional(),
   position: numberText(WRITABLE_FIELDS.photo.shape.position.optional()).optional(),

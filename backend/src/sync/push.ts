@@ -24,7 +24,7 @@ export const pushSchema = z.object({
 });
 type Push = z.output<typeof pushSchema>;
 
-const changeSchema = z.object({
+export const changeSchema = z.object({
   op: z.enum(["put", "delete"]),
   type: z.enum(Object.keys(DESCRIPTIONS) as WritableType[]),
   id: idSchema,
