@@ -4,6 +4,7 @@ import sharp, { type Metadata, type Sharp } from "sharp";
 
 import { decodeHeic } from "./heic";
 import { damagedImage, decodingBytes } from "./inspect";
+import { whenThereIsRoom } from "./turns";
 
 export interface Copies {
   /** The original's size, as displayed upright. */
@@ -14,14 +15,13 @@ export interface Copies {
 }
 
 const LONG_SIDE = { full: 2560, thumb: 480 };
-const LIGHT_DECODING_BYTES = 50_000_000;
 
 // Each file is read once, so a cache would only hold memory and deleted files.
 sharp.cache(false);
+// Each further thread would hold rows of its own, which the estimates of memory leave out.
+sharp.concurrency(1);
 
-// sharp shares Node's four pool threads with file reads and password hashing, so one stays free.
-const lightLane = pLimit(2);
-const heavyLane = pLimit(1);
+const oneHeicAtATime = pLimit(1);
 
 const shrunk = (image: Sharp, side: number): Sharp =>
   image
@@ -62,10 +62,9 @@ async function copiesOfHeic(path: string, image: Metadata): Promise<Copies> {
 
 /** Upright JPEG copies without metadata. Photos that need much memory take turns. */
 export function makeCopies(path: string, image: Metadata): Promise<Copies> {
-  if (image.format === "heif") return heavyLane(() => copiesOfHeic(path, image));
-  const isHeavy =
-    image.width * image.height > PHOTO_LIMITS.heicPixels ||
-    decodingBytes(image) > LIGHT_DECODING_BYTES;
-  const lane = isHeavy ? heavyLane : lightLane;
-  return lane(async () => ({ ...image.autoOrient, ...(await copiesOf(path)) }));
+  const bytes = decodingBytes(image);
+  if (image.format === "heif") {
+    return oneHeicAtATime(() => whenThereIsRoom(bytes, () => copiesOfHeic(path, image)));
+  }
+  return whenThereIsRoom(bytes, async () => ({ ...image.autoOrient, ...(await copiesOf(path)) }));
 }

@@ -2,6 +2,7 @@ import { PHOTO_LIMITS } from "@date-record/core/limits";
 import sharp, { type Metadata } from "sharp";
 
 import { Refusal } from "../http/refusal";
+import { PHOTO_MEMORY_BYTES } from "./turns";
 
 const SIGNATURES = {
   jpeg: /^\xff\xd8\xff/,
@@ -14,8 +15,10 @@ const SIGNATURE_BYTES = 12;
 const MAX_BOXES = 1000;
 
 const MEGAPIXEL = 1_000_000;
-/** What one photo's decoding may hold at once, so that the server stays within 1 GB. */
-const MAX_DECODING_BYTES = 640_000_000;
+// Measured: shrinking a PNG holds up to this many rows, and working space worth some more.
+const PNG_ROWS = { held: 2000, workingSpace: 250 };
+// Measured, for the decoder's process. A file's header does not tell what it will really take.
+const HEIC_BYTES = { always: 100_000_000, perPixel: 17 };
 
 const unsupportedImage = (): Refusal =>
   new Refusal("unsupported_image", "That file is not a JPEG, PNG, WebP or HEIC photo.");
@@ -23,13 +26,37 @@ const unsupportedImage = (): Refusal =>
 export const damagedImage = (): Refusal =>
   new Refusal("unsupported_image", "That photo is damaged or incomplete, and can't be read.");
 
-/** Most files are shrunk as they stream past. These kinds must be unpacked whole first. */
+/** Memory that decoding will take. Most files are shrunk as they stream past, some unpacked whole. */
 export function decodingBytes(image: Metadata): number {
-  const samples = image.width * image.height * image.channels;
-  if (image.format === "webp") return image.width * image.height * 4;
-  if (!image.isProgressive) return 0;
-  if (image.format === "png") return samples * (image.depth === "ushort" ? 2 : 1);
-  return samples * (image.channels === 3 && image.chromaSubsampling === "4:2:0" ? 1 : 2);
+  const { width, height, channels, isProgressive } = image;
+  const pixels = width * height;
+  switch (image.format) {
+    case "heif":
+      return HEIC_BYTES.always + pixels * HEIC_BYTES.perPixel;
+    case "webp":
+      return pixels * 4;
+    case "png": {
+      const streamed = Math.min(height + PNG_ROWS.workingSpace, PNG_ROWS.held);
+      const rowBytes = width * channels * (image.depth === "ushort" ? 2 : 1);
+      return rowBytes * (streamed + (isProgressive ? height : 0));
+    }
+    default:
+      if (!isProgressive) return 0;
+      return pixels * channels * (channels === 3 && image.chromaSubsampling === "4:2:0" ? 1 : 2);
+  }
+}
+
+/** Names what would fit of a photo like this one. */
+function tooCostly(image: Metadata): Refusal {
+  const widest = Math.floor((image.width * PHOTO_MEMORY_BYTES) / decodingBytes(image));
+  const most =
+    image.format === "png"
+      ? `${widest} pixels wide at this height`
+      : `${Math.floor((widest * image.height) / MEGAPIXEL)} megapixels`;
+  return new Refusal(
+    "too_large",
+    `A photo saved this way can be at most ${most}. Save it as an ordinary JPEG.`,
+  );
 }
 
 /** Whether a HEIC file ends inside its pixel data. The decoder would leave the rest blank. */
@@ -65,14 +92,7 @@ export async function inspectImage(path: string): Promise<Metadata> {
     const kind = isHeic ? "A HEIC photo" : "A photo";
     throw new Refusal("too_large", `${kind} can be at most ${maxPixels / MEGAPIXEL} megapixels.`);
   }
-  if (decodingBytes(image) > MAX_DECODING_BYTES) {
-    const most = Math.floor(
-      (image.width * image.height * MAX_DECODING_BYTES) / decodingBytes(image) / MEGAPIXEL,
-    );
-    throw new Refusal(
-      "too_large",
-      `A photo saved this way can be at most ${most} megapixels. Save it as an ordinary JPEG.`,
-    );
-  }
+  // The HEIC decoder has a ceiling of its own.
+  if (!isHeic && decodingBytes(image) > PHOTO_MEMORY_BYTES) throw tooCostly(image);
   return image;
 }
