@@ -1,3 +1,5 @@
+import { randomBytes } from "node:crypto";
+
 import type { Kysely } from "kysely";
 
 import type { Schema } from "./schema";
@@ -12,6 +14,8 @@ export type SignalListener = (signal: Signal) => void;
 export interface Transaction {
   readonly dialect: Dialect;
   readonly sql: Sql;
+  /** Shared only by transactions between which the database cannot have been restored. */
+  readonly stamp: string;
   /** Sent to every server's listeners if the transaction commits. */
   readonly signals: Signal[];
   /** Set when something private was deleted, so that SQLite also empties its write-ahead log. */
@@ -30,6 +34,8 @@ export interface Database {
   listen(listener: SignalListener): Promise<void>;
   close(): Promise<void>;
 }
+
+export const newStamp = (): string => randomBytes(6).toString("hex");
 
 /** PostgreSQL's unique violation or deadlock: the transaction lost to one that ran beside it. */
 export function isWriteConflict(error: unknown): boolean {

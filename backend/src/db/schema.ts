@@ -21,6 +21,8 @@ export interface CoupleRow {
   member_b: string;
   /** The last sequence number given to one of its records. */
   seq: number;
+  /** That of its newest mark. */
+  stamp: string | null;
   /** Null while the couple is active. */
   purge_at: number | null;
 }
@@ -58,7 +60,7 @@ export interface Schema {
   couples: CoupleRow;
   pair_codes: PairCodeRow;
   records: RecordRow;
-  /** A random stamp for each commit to a journal, by which a cursor proves its history. */
+  /** Where each run of commits with one `Transaction.stamp` began. A cursor proves its history by it. */
   journal_marks: { couple_id: string; seq: number; stamp: string };
   /** `result` is JSON. */
   change_results: { couple_id: string; user_id: string; change_id: string; result: string };

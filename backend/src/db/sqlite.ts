@@ -3,7 +3,13 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import BetterSqlite from "better-sqlite3";
 import { Kysely } from "kysely";
 
-import type { Database, SignalListener, Sql, Transaction } from "./database";
+import {
+  newStamp,
+  type Database,
+  type SignalListener,
+  type Sql,
+  type Transaction,
+} from "./database";
 import { migrate } from "./migrate";
 import { cachingRunner, sqliteDialect, type RunQuery } from "./sqliteDialect";
 
@@ -22,6 +28,8 @@ class SqliteDatabase implements Database {
   readonly read: Sql;
   private readonly writer: Sql;
   private readonly run: RunQuery;
+  /** A restored file is always opened anew. */
+  private readonly stamp = newStamp();
   private readonly listeners: SignalListener[] = [];
   private waiting: Job[] = [];
   private openBatch: Promise<void> | null = null;
@@ -89,6 +97,7 @@ class SqliteDatabase implements Database {
         const tx: Transaction = {
           dialect: this.dialect,
           sql: this.writer,
+          stamp: this.stamp,
           signals: [],
           erasedContent: false,
         };

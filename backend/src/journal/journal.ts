@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import type { Database, Sql, Transaction } from "../db/database";
 import type { CoupleRow } from "../db/schema";
 import { statement } from "../db/statement";
@@ -23,10 +21,11 @@ const lockCouple = {
   sqlite: statement(coupleById),
   postgres: statement((sql, params: ById) => coupleById(sql, params).forUpdate()),
 };
-const advanceCouple = statement((sql, { id, seq }: ById & { seq: number }) =>
-  sql.updateTable("couples").set({ seq }).where("id", "=", id),
+type Mark = ById & { seq: number; stamp: string };
+const advanceCouple = statement((sql, { id, seq, stamp }: Mark) =>
+  sql.updateTable("couples").set({ seq, stamp }).where("id", "=", id),
 );
-const insertMark = statement((sql, { id, seq, stamp }: ById & { seq: number; stamp: string }) =>
+const insertMark = statement((sql, { id, seq, stamp }: Mark) =>
   sql.insertInto("journal_marks").values({ couple_id: id, seq, stamp }),
 );
 
@@ -61,7 +60,7 @@ export class Journal {
     if (!couple) throw notPaired();
     const journal = new Journal(tx, couple);
     const value = await work(journal);
-    if (journal.seq !== couple.seq) await journal.publish();
+    if (journal.seq !== couple.seq) await journal.publish(couple);
     return value;
   }
 
@@ -94,10 +93,11 @@ export class Journal {
     return ++this.seq;
   }
 
-  private async publish(): Promise<void> {
-    const head = { id: this.coupleId, seq: this.seq, stamp: randomUUID().slice(-12) };
-    await advanceCouple(this.tx.sql, head);
-    await insertMark(this.tx.sql, head);
+  private async publish(before: CoupleRow): Promise<void> {
+    const { sql, stamp } = this.tx;
+    await advanceCouple(sql, { id: before.id, seq: this.seq, stamp });
+    if (stamp !== before.stamp)
+      await insertMark(sql, { id: before.id, seq: before.seq + 1, stamp });
     for (const userId of this.usersToHint) this.tx.signals.push({ kind: "changed", userId });
   }
 }

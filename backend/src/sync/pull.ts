@@ -9,20 +9,16 @@ import { fromRow } from "../journal/records";
 
 export const PULL_PAGE_SIZE = 1000;
 
-// A cursor is "<last sequence number delivered>.<newest commit then>.<that commit's stamp>".
-// Another couple's journal, or one restored from an older backup, has no such stamp, even once
-// its sequence has grown past the number.
-const CURSOR = /^(\d{1,15})\.(\d{1,15})\.([0-9a-f]{12})$/;
+// A cursor is "<last sequence number delivered>.<newest one then>.<its stamp>.<couple>". A journal
+// restored from an older backup has either not reached that number or given it under another stamp.
+const CURSOR = /^(\d{1,15})\.(\d{1,15})\.([0-9a-f]{12})\.(.+)$/;
 
 type InCouple = { coupleId: string };
 const selectHead = statement((sql, { coupleId }: InCouple) =>
   sql
     .selectFrom("couples")
-    .innerJoin("journal_marks as mark", (join) =>
-      join.onRef("mark.couple_id", "=", "couples.id").onRef("mark.seq", "=", "couples.seq"),
-    )
-    .select(["mark.seq", "mark.stamp"])
-    .where("couples.id", "=", coupleId)
+    .select(["seq", "stamp"])
+    .where("id", "=", coupleId)
     .where("purge_at", "is", null),
 );
 const selectStamp = statement((sql, { coupleId, seq }: InCouple & { seq: number }) =>
@@ -30,7 +26,9 @@ const selectStamp = statement((sql, { coupleId, seq }: InCouple & { seq: number 
     .selectFrom("journal_marks")
     .select("stamp")
     .where("couple_id", "=", coupleId)
-    .where("seq", "=", seq),
+    .where("seq", "<=", seq)
+    .orderBy("seq", "desc")
+    .limit(1),
 );
 const selectPage = statement((sql, page: Member & { after: number; upTo: number }) =>
   sql
@@ -45,24 +43,29 @@ const selectPage = statement((sql, page: Member & { after: number; upTo: number 
 );
 
 /** Where a cursor stands in this couple's journal, or null if it is not from there. */
-async function positionOf(sql: Sql, coupleId: string, cursor: string): Promise<number | null> {
-  const [, position, seq, stamp] = CURSOR.exec(cursor) ?? [];
-  if (!stamp || Number(position) > Number(seq)) return null;
+async function positionOf(
+  sql: Sql,
+  coupleId: string,
+  headSeq: number,
+  cursor: string,
+): Promise<number | null> {
+  const [, position, seq, stamp, owner] = CURSOR.exec(cursor) ?? [];
+  if (owner !== coupleId || Number(position) > Number(seq) || Number(seq) > headSeq) return null;
   const [mark] = await selectStamp(sql, { coupleId, seq: Number(seq) });
   return mark?.stamp === stamp ? Number(position) : null;
 }
 
 export async function pullRecords(sql: Sql, member: Member, since?: string): Promise<PullReply> {
-  const after = since ? await positionOf(sql, member.coupleId, since) : 0;
   // Whatever is written from here on gets a higher number, and comes with the next pull.
   const [head] = await selectHead(sql, member);
   if (!head) throw notPaired();
+  const after = since ? await positionOf(sql, member.coupleId, head.seq, since) : 0;
   const rows = await selectPage(sql, { ...member, after: after ?? 0, upTo: head.seq });
   const page = rows.slice(0, PULL_PAGE_SIZE);
   const more = rows.length > page.length;
   return {
     records: page.map((row) => presentRecord(fromRow(row), member.userId)),
-    cursor: [more ? page.at(-1)!.seq : head.seq, head.seq, head.stamp].join("."),
+    cursor: [more ? page.at(-1)!.seq : head.seq, head.seq, head.stamp, member.coupleId].join("."),
     more,
     reset: after === null,
   };

@@ -1,18 +1,18 @@
-import { sql, type Kysely } from "kysely";
+import { sql, SqliteAdapter, type Kysely } from "kysely";
 
-// Plain SQL that SQLite and PostgreSQL both accept.
-const STATEMENTS = [
+/** Plain SQL that both databases accept. `byKey` ends a table that is stored in its key's order. */
+const statements = (byKey: string): string[] => [
   `create table accounts (
      id text primary key, provider text not null, login text not null, password_hash text,
-     couple_id text, unique (provider, login))`,
+     couple_id text, unique (provider, login)) ${byKey}`,
   `create table sessions (
      token_hash text primary key,
-     user_id text not null references accounts (id) on delete cascade)`,
+     user_id text not null references accounts (id) on delete cascade) ${byKey}`,
   `create index sessions_by_user on sessions (user_id)`,
 
   `create table couples (
      id text primary key, member_a text not null, member_b text not null,
-     seq bigint not null, purge_at bigint)`,
+     seq bigint not null, stamp text, purge_at bigint) ${byKey}`,
   `create index couples_by_member_a on couples (member_a)`,
   `create index couples_by_member_b on couples (member_b)`,
   `create table pair_codes (
@@ -33,7 +33,7 @@ const STATEMENTS = [
   `create index places_by_couple on records (couple_id, deleted) where type = 'place'`,
   `create table journal_marks (
      couple_id text not null, seq bigint not null, stamp text not null,
-     primary key (couple_id, seq))`,
+     primary key (couple_id, seq)) ${byKey}`,
   `create table change_results (
      couple_id text not null, user_id text not null, change_id text not null, result text not null,
      primary key (couple_id, user_id, change_id))`,
@@ -44,5 +44,6 @@ const STATEMENTS = [
 ];
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  for (const statement of STATEMENTS) await sql.raw(statement).execute(db);
+  const byKey = db.getExecutor().adapter instanceof SqliteAdapter ? "without rowid" : "";
+  for (const statement of statements(byKey)) await sql.raw(statement).execute(db);
 }
