@@ -6,7 +6,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 
 import sharp from "sharp";
-import { expect } from "vitest";
+import { expect, type TestContext } from "vitest";
 
 import { Client, newCouple, outcome } from "../../../backend/test/support/client";
 import { cafeNode, writeExtract } from "../../../backend/test/support/osmExtract";
@@ -28,21 +28,24 @@ const SHELL = Object.fromEntries(
   ),
 );
 
-export const npm = (cwd: string, ...args: string[]) =>
+export const npm = (cwd: string, ...args: string[]): Promise<{ stdout: string }> =>
   run("npm", args, { cwd, env: SHELL, maxBuffer: Infinity });
 
 /** An empty project outside the checkout, removed when the test ends. */
-export async function emptyProject({ onTestFinished }, manifest = {}) {
+export async function emptyProject(
+  { onTestFinished }: TestContext,
+  manifest = {},
+): Promise<string> {
   const folder = await mkdtemp(join(tmpdir(), "date-record-installed-"));
   onTestFinished(() => rm(folder, { recursive: true, force: true }), 120_000);
   await writeFile(join(folder, "package.json"), JSON.stringify({ private: true, ...manifest }));
   return folder;
 }
 
-export async function packInto(folder: string) {
+export async function packInto(folder: string): Promise<{ tarball: string; files: string[] }> {
   const { stdout } = await npm(ROOT, "pack", "--json", "--pack-destination", folder);
   const [{ filename, files }] = JSON.parse(stdout);
-  return { tarball: join(folder, filename), files: files.map(({ path }) => path) as string[] };
+  return { tarball: join(folder, filename), files: files.map(({ path }) => path) };
 }
 
 async function expectAppServed(browser: Client) {
@@ -58,7 +61,7 @@ async function expectAppServed(browser: Client) {
 }
 
 /** An operator's and a couple's first hour with the copy that is installed in `folder`. */
-export async function useInstalledCopy(folder: string) {
+export async function useInstalledCopy(folder: string): Promise<void> {
   for (const tool of ["tsx", "expo", "@date-record"]) {
     expect(existsSync(join(folder, "node_modules", tool)), tool).toBe(false);
   }

@@ -1,8 +1,20 @@
-import { spawn } from "node:child_process";
+import { spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 
+interface Running {
+  url: string;
+  output: string;
+  /** Gives its exit status. */
+  stop(signal?: NodeJS.Signals): Promise<number>;
+}
+
 /** Starts a server, and waits until its output matches `ready`. */
-export async function startPrinting(command: string, args: string[], options, ready: RegExp) {
+export async function startPrinting(
+  command: string,
+  args: string[],
+  options: SpawnOptions,
+  ready: RegExp,
+): Promise<Running> {
   const child = spawn(command, args, { ...options, stdio: ["ignore", "pipe", "pipe"] });
   const closed = once(child, "close");
   let output = "";
@@ -15,8 +27,7 @@ export async function startPrinting(command: string, args: string[], options, re
   return {
     url: /http:\/\/127\.0\.0\.1:\d+/.exec(output)[0],
     output,
-    /** Gives its exit status. */
-    async stop(signal: NodeJS.Signals = "SIGTERM") {
+    async stop(signal = "SIGTERM") {
       child.kill(signal);
       return (await closed)[0];
     },
