@@ -4,10 +4,11 @@ import { sql } from "kysely";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { openDatabase } from "../src/db/open";
+import { startServer } from "../src/server";
 import { newCouple, outcome } from "./support/client";
 import { listen } from "./support/live";
-import { CAFE } from "./support/samples";
-import { isPostgres, runOnPostgres, serverForTest } from "./support/server";
+import { CAFE, DAY } from "./support/samples";
+import { isPostgres, runOnPostgres, serverForTest, setClock } from "./support/server";
 
 async function scratchDatabase() {
   const db = await openDatabase((await serverForTest()).config);
@@ -41,6 +42,25 @@ test("a failed write is undone alone, unseen by readers, and sends no signal", a
   expect(await readMeanwhile).not.toContain("bad");
   expect(await ids()).toEqual(["a", "c"]);
   await vi.waitFor(() => expect(heard.sort()).toEqual(["a", "c"]), 10_000);
+});
+
+test("a database from a newer release is refused and left untouched", async () => {
+  const server = await serverForTest();
+  const [ana] = await newCouple(server);
+  await ana.create("place", CAFE);
+  await ana.post("/pair/leave");
+  const before = await server.dump();
+  await server.restart(async () => {
+    const db = await openDatabase(server.config);
+    const run = (query) => db.write((tx) => query.execute(tx.sql));
+    await run(sql`insert into kysely_migration values ('999-later', '2099-01-01T00:00:00.000Z')`);
+    // By then a start would purge that journal.
+    setClock(Date.now() + 40 * DAY);
+    await expect(startServer(server.config)).rejects.toThrow(/newer release.*999-later.*backup/);
+    await run(sql`delete from kysely_migration where name = '999-later'`);
+    await db.close();
+    expect(await server.dump()).toBe(before);
+  });
 });
 
 if (isPostgres) {

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
+import { crc32 } from "node:zlib";
 
 import sharp from "sharp";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
@@ -130,6 +131,16 @@ test("too many pixels are refused from the header alone", async () => {
   ).toEqual({
     code: "too_large",
     message: expect.stringContaining("106 megapixels"),
+  });
+});
+
+test("a small PNG whose rows would fill the memory is refused", async () => {
+  const png = await picture().png().toBuffer();
+  png.writeUInt32BE(4_000_000, png.indexOf("IHDR") + 4);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  expect((await send(png)).body.error).toEqual({
+    code: "too_large",
+    message: expect.stringMatching(/at most \d+ pixels wide/),
   });
 });
 
