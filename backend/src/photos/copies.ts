@@ -2,7 +2,7 @@ import { PHOTO_LIMITS } from "@date-record/core/limits";
 import pLimit from "p-limit";
 import sharp, { type Metadata, type Sharp } from "sharp";
 
-import { decodeHeic } from "./heic";
+import { decodeApart, type Job } from "./decodeApart";
 import { damagedImage, decodingBytes } from "./inspect";
 import { whenThereIsRoom } from "./turns";
 
@@ -15,6 +15,15 @@ export interface Copies {
 }
 
 const LONG_SIDE = { full: 2560, thumb: 480 };
+/** Most of what a PNG's decoding took stays with the process, so a larger one gets its own. */
+const LIGHT_PNG_BYTES = 30_000_000;
+
+// Many cameras write harmless oddities that the default, "warning", refuses.
+const READING = {
+  autoOrient: true,
+  failOn: "error",
+  limitInputPixels: PHOTO_LIMITS.pixels,
+} as const;
 
 // Each file is read once, so a cache would only hold memory and deleted files.
 sharp.cache(false);
@@ -30,13 +39,7 @@ const shrunk = (image: Sharp, side: number): Sharp =>
 
 /** sharp converts to sRGB and writes no metadata unless asked to. */
 async function copiesOf(source: string | Buffer): Promise<Pick<Copies, "full" | "thumb">> {
-  // Many cameras write harmless oddities that the default, "warning", refuses.
-  const options = {
-    autoOrient: true,
-    failOn: "error",
-    limitInputPixels: PHOTO_LIMITS.pixels,
-  } as const;
-  const full = await shrunk(sharp(source, options), LONG_SIDE.full)
+  const full = await shrunk(sharp(source, READING), LONG_SIDE.full)
     .jpeg({ quality: 85 })
     .toBuffer()
     .catch(() => Promise.reject(damagedImage()));
@@ -52,12 +55,17 @@ function withProfile(jpeg: Buffer, profile: Buffer | undefined): Buffer {
   return Buffer.concat([jpeg.subarray(0, 2), header, profile, jpeg.subarray(2)]);
 }
 
-async function copiesOfHeic(path: string, image: Metadata): Promise<Copies> {
-  const decoded = await decodeHeic(path, image.pagePrimary ?? 0, LONG_SIDE.full);
+async function copiesMadeApart(job: Omit<Job, "longSide">, profile?: Buffer): Promise<Copies> {
+  const decoded = await decodeApart({ ...job, longSide: LONG_SIDE.full });
   if (!decoded) throw damagedImage();
   const { width, height, jpeg } = decoded;
+  return { width, height, ...(await copiesOf(withProfile(jpeg, profile))) };
+}
+
+function copiesOfHeic(path: string, { pagePrimary = 0, icc }: Metadata): Promise<Copies> {
+  const options = { limitInputPixels: PHOTO_LIMITS.heicPixels };
   // An iPhone's pixels are Display P3, which looks dull when taken for sRGB.
-  return { width, height, ...(await copiesOf(withProfile(jpeg, image.icc))) };
+  return copiesMadeApart({ path, heicPage: pagePrimary, options }, icc);
 }
 
 /** Upright JPEG copies without metadata. Photos that need much memory take turns. */
@@ -65,6 +73,9 @@ export function makeCopies(path: string, image: Metadata): Promise<Copies> {
   const bytes = decodingBytes(image);
   if (image.format === "heif") {
     return oneHeicAtATime(() => whenThereIsRoom(bytes, () => copiesOfHeic(path, image)));
+  }
+  if (image.format === "png" && bytes > LIGHT_PNG_BYTES) {
+    return whenThereIsRoom(bytes, () => copiesMadeApart({ path, options: READING }));
   }
   return whenThereIsRoom(bytes, async () => ({ ...image.autoOrient, ...(await copiesOf(path)) }));
 }

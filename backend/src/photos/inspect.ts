@@ -48,10 +48,10 @@ export function decodingBytes(image: Metadata): number {
 
 /** Names what would fit of a photo like this one. */
 function tooCostly(image: Metadata): Refusal {
-  const widest = Math.floor((image.width * PHOTO_MEMORY_BYTES) / decodingBytes(image));
+  const widest = (image.width * PHOTO_MEMORY_BYTES) / decodingBytes(image);
   const most =
     image.format === "png"
-      ? `${widest} pixels wide at this height`
+      ? `${Math.floor(widest)} pixels wide at this height`
       : `${Math.floor((widest * image.height) / MEGAPIXEL)} megapixels`;
   return new Refusal(
     "too_large",

@@ -88,10 +88,10 @@ test("what is far over a limit is refused, naming it", async () => {
     ["50 MB", photo(Buffer.concat([await jpeg(8, 8)], 10 * PHOTO_LIMITS.bytes))],
     ["210 megapixels", photo(await png(32_000, 32_000))],
     ["51 megapixels", photo(await heic("52-megapixels"))],
-    ["540 MB", photo(padded(await heic("51-megapixels-deep")))],
+    ["600 MB", photo(padded(await heic("51-megapixels-deep")))],
     ["pixels wide", photo(await png(50_000_000, 1))],
     ["pixels wide", photo(await png(15_000, 14_000, { bits: 16, isInterlaced: true }))],
-    ["160 megapixels", photo(await webp(14_000, 14_000))],
+    ["160 megapixels", photo(await webp(16_000, 12_500))],
     ["500 changes", sync(Array(2_000_000).fill({}))],
     ["8388608 bytes", sync("x".repeat(10 * SYNC_LIMITS.bytes))],
   ] as const;

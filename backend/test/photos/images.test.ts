@@ -134,6 +134,21 @@ test("too many pixels are refused from the header alone", async () => {
   });
 });
 
+test("a PNG that is decoded apart is turned, converted to sRGB, and refused when cut off", async () => {
+  const png = await picture(8000, 1200, "rgb(200, 40, 40)")
+    .withMetadata({ orientation: 6 })
+    .withIccProfile("p3")
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+  const reply = await send(png);
+  expect(reply.body.photo).toMatchObject({ width: 1200, height: 8000 });
+  const thumb = await copyOf(reply);
+  await expectNoMetadata(thumb);
+  expect(await thumb.metadata()).toMatchObject({ width: 72, height: 480 });
+  expect(await colourAt(thumb, 10, 10)).toEqual(near([200, 40, 40]));
+  expect(outcome(await send(png.subarray(0, png.length / 2)))).toBe("415 unsupported_image");
+});
+
 test("a small PNG whose rows would fill the memory is refused", async () => {
   const png = await picture().png().toBuffer();
   png.writeUInt32BE(4_000_000, png.indexOf("IHDR") + 4);

@@ -1,10 +1,8 @@
-// Decodes one HEIC image and sends it back shrunk. Plain JavaScript, so it needs no loader.
+// Only for decodeWorker.js: this blocks for seconds, and never gives its memory back.
 import { readFile } from "node:fs/promises";
 
 import libheif from "libheif-js/wasm-bundle.js";
-import sharp from "sharp";
 
-const { path, page, maxPixels, longSide } = JSON.parse(process.argv[2]);
 const { heif_chroma: CHROMA, heif_colorspace: COLOUR_SPACE } = libheif;
 
 // The decoder reports a want of memory in many ways, some of them like a damaged file.
@@ -37,24 +35,13 @@ async function decode(image) {
   return { data: data.subarray(0, height * rowBytes), raw: { width, height, channels } };
 }
 
-/** Null when the file cannot be decoded. Any other failure is the server's and is thrown. */
-async function pixelsOf(buffer) {
+/** Without `data` when the file cannot be decoded. Any other failure is the server's and is thrown. */
+export async function heicPixels(path, page, maxPixels) {
+  const bytes = await readFile(path);
   try {
-    const image = new libheif.HeifDecoder().decode(buffer)[page];
-    return image.get_width() * image.get_height() <= maxPixels ? await decode(image) : null;
+    const image = new libheif.HeifDecoder().decode(bytes)[page];
+    return image.get_width() * image.get_height() <= maxPixels ? await decode(image) : {};
   } catch {
-    return null;
+    return { ranOutOfMemory };
   }
 }
-
-async function shrunk({ data, raw }) {
-  const jpeg = await sharp(data, { raw })
-    .flatten({ background: "white" })
-    .resize(longSide, longSide, { fit: "inside", withoutEnlargement: true })
-    .jpeg({ quality: 100, chromaSubsampling: "4:4:4", optimiseCoding: false })
-    .toBuffer();
-  return { width: raw.width, height: raw.height, jpeg };
-}
-
-const pixels = await pixelsOf(await readFile(path));
-process.send({ image: pixels && (await shrunk(pixels)), ranOutOfMemory });
