@@ -15,6 +15,10 @@ import { pointOf } from "./globe";
 export interface Town extends Position {
   id: number;
   name: string;
+  /** The ISO 3166 code. */
+  country: string;
+  /** GeoNames' code for the state or province. */
+  division: string;
   population: number;
 }
 
@@ -29,16 +33,18 @@ export interface TownTable {
   townAt(index: number): Town;
 }
 
-const FIELD = { id: 1, name: 2, population: 9, lonStep: 10, latStep: 11 };
+const FIELD = { id: 1, name: 2, country: 3, division: 8, population: 9, lonStep: 10, latStep: 11 };
 const STEPS_PER_DEGREE = 1e5;
 const TOWNS_PER_TURN = 4000;
 
 /** The file gives each position as whole steps from the previous town's. */
 function readTown(pbf: Pbf): Town {
-  const town = { id: 0, name: "", population: 0, lat: 0, lon: 0 };
+  const town = { id: 0, name: "", country: "", division: "", population: 0, lat: 0, lon: 0 };
   pbf.readMessage((field) => {
     if (field === FIELD.id) town.id = pbf.readSVarint();
     else if (field === FIELD.name) town.name = pbf.readString();
+    else if (field === FIELD.country) town.country = pbf.readString();
+    else if (field === FIELD.division) town.division = pbf.readString();
     else if (field === FIELD.population) town.population = pbf.readVarint();
     else if (field === FIELD.lonStep) town.lon = pbf.readSVarint();
     else if (field === FIELD.latStep) town.lat = pbf.readSVarint();

@@ -2,7 +2,7 @@ import type { Position } from "@date-record/core/geo";
 import { MAX_SEARCH_RESULTS, type PlaceCandidate } from "@date-record/core/places/ranking";
 
 import { gapBetween, pointOf } from "./globe";
-import { loadTownTable, type TownTable } from "./townTable";
+import { loadTownTable, type Town, type TownTable } from "./townTable";
 
 /** Twice a full list, since some will turn out to be twins of other results. */
 const KEPT = 2 * MAX_SEARCH_RESULTS;
@@ -18,6 +18,15 @@ function townTable(): Promise<TownTable> {
     throw error;
   });
   return loading;
+}
+
+const countryNames = new Intl.DisplayNames("en", { type: "region" });
+/** Elsewhere most divisions have a number, which would tell a reader nothing. */
+const COUNTRIES_WITH_KNOWN_CODES = new Set(["US", "CH"]);
+
+function regionOf({ country, division }: Town): string {
+  const name = countryNames.of(country) ?? country;
+  return COUNTRIES_WITH_KNOWN_CODES.has(country) ? `${division}, ${name}` : name;
 }
 
 /** The best towns for a query that went through `searchText`. Without a position, larger ones win. */
@@ -44,7 +53,15 @@ export async function townsNamed(
   }
 
   return best.map((found) => {
-    const { id, name, lat, lon } = townAt(found.index);
-    return { name, category: "travel", lat, lon, sourceRef: `geonames/${id}` };
+    const town = townAt(found.index);
+    const { id, name, lat, lon } = town;
+    return {
+      name,
+      category: "travel",
+      lat,
+      lon,
+      sourceRef: `geonames/${id}`,
+      region: regionOf(town),
+    };
   });
 }

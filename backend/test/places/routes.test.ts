@@ -97,7 +97,9 @@ test("towns are there with no import, by name only", async () => {
     lon: 2.3488,
     sourceRef: "geonames/2988507",
     distanceM: null,
+    region: "France",
   });
+  expect(others[0]).toMatchObject({ name: "Paris", region: "TX, United States" });
   expect(others).toHaveLength(19);
   expect((await ask("search", { q: "paris", lat: 33, lon: -96 }))[0].lon).toBeCloseTo(-95.56, 1);
   expect(names(await ask("search", { q: "sao paul", lat: -23.55, lon: -46.63 }))[0]).toBe(

@@ -69,4 +69,6 @@ export interface PlaceSuggestion extends Position {
   category: Category;
   sourceRef: string | null;
   distanceM: number | null;
+  /** Tells a town from others of its name, such as "France" or "TX, United States". */
+  region?: string;
 }

@@ -14,6 +14,7 @@ export interface PlaceCandidate extends PlaceIdentity {
   id?: string;
   category: Category;
   englishName?: string | null;
+  region?: string;
 }
 
 /** A place that a query finds. Lower ranks come first. */
@@ -44,9 +45,18 @@ const isListed = (place: PlaceCandidate, listed: readonly PlaceCandidate[]): boo
   );
 
 function suggestionOf(place: PlaceCandidate, origin: Position | null): PlaceSuggestion {
-  const { id, name, category, lat, lon, sourceRef = null } = place;
+  const { id, name, category, lat, lon, sourceRef = null, region } = place;
   const distance = origin && distanceM(origin, place);
-  return { ...(id && { id }), name, category, lat, lon, sourceRef, distanceM: distance };
+  return {
+    ...(id && { id }),
+    name,
+    category,
+    lat,
+    lon,
+    sourceRef,
+    distanceM: distance,
+    ...(region && { region }),
+  };
 }
 
 /** By rank, then distance, then the order given, with no place twice. */
