@@ -80,6 +80,8 @@ test("the date field turns the picker's instant into a plain date, and clears", 
       ? open.mock.calls[0][0]
       : screen.UNSAFE_getByType(DateTimePicker).props;
   expect(picker).toMatchObject({ timeZoneName: "UTC", value: new Date("2027-03-31T12:00:00Z") });
+  // Without it, Android allows no birthday before 1970.
+  expect(picker.minimumDate).toEqual(new Date("1900-01-01T12:00:00Z"));
   picker.onValueChange({}, new Date("2027-04-01T00:00:00Z"));
   fireEvent.press(screen.getByRole("button", { name: "Clear the date" }));
 

@@ -15,6 +15,8 @@ import { PickerButton } from "./PickerButton";
 // The picker deals in instants. Running it in UTC keeps the device's zone out of a plain date.
 const PICKER_ZONE = "UTC";
 const noonOf = (date: PlainDate): Date => new Date(`${date}T12:00:00Z`);
+// Given only a latest date, Android's dialog turns any date before 1970 into 1 January 1970.
+const EARLIEST = noonOf("1900-01-01");
 
 export function DateField({
   label,
@@ -30,6 +32,7 @@ export function DateField({
 
   const pickerAt = (date: PlainDate) => ({
     value: noonOf(date),
+    minimumDate: EARLIEST,
     maximumDate: latest ? noonOf(latest) : undefined,
     timeZoneName: PICKER_ZONE,
     onValueChange: (_event: unknown, picked: Date) =>
