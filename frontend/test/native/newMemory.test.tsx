@@ -79,7 +79,7 @@ test("this platform's own picker leads from a photo in the south-west to a saved
   }
 
   await heading("Near your photo");
-  expect(screen.getByText("56 m")).toBeOnTheScreen();
+  expect(screen.getByText(/^56 m/)).toBeOnTheScreen();
   await press(/Café Brisa/);
   await finish();
   expect(await uploaded(app)).toMatchObject([{ lat: -34.6, lon: -58.38 }]);
@@ -146,6 +146,42 @@ test("an evening photo keeps its day and month when it is sent from another zone
   await heading("March 2027");
   await sync();
   expect(await app.ben.records("memory")).toMatchObject([{ visitDate: "2027-03-31" }]);
+});
+
+test("a memory saved offline at 07:30 in Seoul keeps its day when sent from Los Angeles", async () => {
+  // In Los Angeles and in UTC it is still the 9th.
+  const [systemNow, beganAt] = [Date.now, Date.now()];
+  const morning = Date.parse("2027-06-10T07:30:00+09:00");
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => morning + systemNow() - beganAt);
+  try {
+    isIn("Asia/Seoul");
+    const app = await begin();
+    app.switches.offline = true;
+    await pick(AT_BRISA);
+    await press(/Café Brisa/);
+    await finish();
+    expect(await app.ben.records("memory")).toEqual([]);
+
+    await closeApp();
+    isIn("America/Los_Angeles");
+    expect(today()).toBe("2027-06-09");
+    const { sync } = await renderApp({ url: "/album" });
+    await sync();
+    expect(await screen.findByText(formatDate("2027-06-10", "short"))).toBeOnTheScreen();
+    expect(await app.ben.records("memory")).toMatchObject([{ visitDate: "2027-06-10" }]);
+  } finally {
+    clock.mockRestore();
+  }
+});
+
+test("towns of one name are told apart by country or state, and else by coordinates", async () => {
+  await begin();
+  await press("Next");
+  await type("Search by name", "paris");
+  await screen.findAllByText("Travel · France");
+  expect(screen.getByText("Travel · TX, United States")).toBeOnTheScreen();
+  await type("Search by name", "neustadt");
+  expect((await screen.findAllByText(/^Travel · Germany · \d.* E$/)).length).toBeGreaterThan(1);
 });
 
 test("an eleventh photo is left out with a message", async () => {

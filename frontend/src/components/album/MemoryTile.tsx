@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Memory } from "@date-record/core/records/types";
 
@@ -16,11 +16,14 @@ import { formatCount, formatDate } from "@/utils/format";
 
 type Props = { memory: Memory };
 
+const LINES_IN_A_SQUARE = 4;
+
 export const MemoryTile = memo(function MemoryTile({ memory }: Props): ReactElement {
   const { place, placeName, photos, questions } = useMemoryParts(memory);
   const words = [memory.text, ...questions.flatMap((q) => [q.mine?.answer, q.theirs?.answer])]
     .map((text) => text?.trim())
     .find(Boolean);
+  const lines = Math.max(1, Math.floor(LINES_IN_A_SQUARE / useWindowDimensions().fontScale));
 
   return (
     <Press role="link" onPress={() => router.push(`/memory/${memory.id}`)} style={styles.tile}>
@@ -31,7 +34,7 @@ export const MemoryTile = memo(function MemoryTile({ memory }: Props): ReactElem
           <View aria-hidden style={[styles.photo, styles.page, !words && styles.blank]}>
             <CategoryDisc category={place?.category ?? "other"} size={words ? 32 : 64} />
             {words ? (
-              <Txt variant="letter" numberOfLines={4} style={styles.words}>
+              <Txt variant="letter" numberOfLines={lines} style={styles.words}>
                 {words}
               </Txt>
             ) : null}
@@ -71,5 +74,5 @@ const styles = StyleSheet.create({
   blank: { alignItems: "center", justifyContent: "center" },
   words: { fontSize: 15, lineHeight: 21 },
   count: { position: "absolute", left: space.sm, bottom: space.sm },
-  state: { position: "absolute", top: space.sm, right: space.sm },
+  state: { position: "absolute", top: space.sm, right: space.sm, maxWidth: "90%" },
 });

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import type { Edge } from "@date-record/core/calendar/span";
 
 import { DateField } from "@/components/ui/DateField";
+import { useHasLargeText } from "@/components/ui/layout";
 import { TimeField } from "@/components/ui/TimeField";
 import { space } from "@/theme/tokens";
 
@@ -19,9 +20,11 @@ type Props = {
 /** The date and time of an entry's start or end. */
 export function EdgeFields({ side, edge, allDay, onChange, errors }: Props): ReactElement {
   const name = side === "start" ? "Start" : "End";
+  // iOS unfolds its wheels under the field, and they need the whole width.
+  const wide = (useHasLargeText() || Platform.OS === "ios") && styles.wide;
   return (
     <View style={styles.row}>
-      <View style={styles.date}>
+      <View style={[styles.date, wide]}>
         <DateField
           label={`${name} date`}
           value={edge.date}
@@ -30,7 +33,7 @@ export function EdgeFields({ side, edge, allDay, onChange, errors }: Props): Rea
         />
       </View>
       {!allDay && (
-        <View style={styles.time}>
+        <View style={[styles.time, wide]}>
           <TimeField
             label={`${name} time`}
             value={edge.time}
@@ -43,11 +46,9 @@ export function EdgeFields({ side, edge, allDay, onChange, errors }: Props): Rea
   );
 }
 
-// iOS unfolds its wheels under the field, and they need the whole width.
-const basis = (width: number): number | "100%" => (Platform.OS === "ios" ? "100%" : width);
-
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  date: { flexGrow: 1, flexBasis: basis(168) },
-  time: { flexGrow: 1, flexBasis: basis(138) },
+  date: { flexGrow: 1, flexBasis: 168 },
+  time: { flexGrow: 1, flexBasis: 138 },
+  wide: { flexBasis: "100%" },
 });

@@ -6,6 +6,7 @@ import { NEARBY_RADIUS_M } from "@date-record/core/places/ranking";
 
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
+import { useHasLargeText } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { Loading } from "@/components/ui/Loading";
 import { Txt } from "@/components/ui/Txt";
@@ -19,15 +20,21 @@ import { CategoryDisc } from "./CategoryDisc";
 
 type Props = { typed: string; origin: SearchOrigin; onChoose: (place: PlaceSuggestion) => void };
 
-/** With nothing to measure from, coordinates are all that tells two Springfields apart. */
-function detailOf({ id, category, distanceM, lat, lon }: PlaceSuggestion): string {
+function detailOf(place: PlaceSuggestion, listed: PlaceSuggestion[]): string {
+  const { id, name, category, region, distanceM } = place;
   const kind = CATEGORY_LABELS[category];
   if (id) return `${kind} · In your journal`;
-  return distanceM === null ? `${kind} · ${formatPosition({ lat, lon }, 1)}` : kind;
+  const hasNamesake = listed.some(
+    (other) => other !== place && other.name === name && other.region === region,
+  );
+  // With nothing to measure from, coordinates are all that tells two Neustadts in Germany apart.
+  const position = distanceM === null && (!region || hasNamesake) && formatPosition(place, 1);
+  return [kind, region, position].filter(Boolean).join(" · ");
 }
 
 export function SuggestionList({ typed, origin, onChoose }: Props): ReactElement | null {
   const { places, query, isLoading, problem, retry } = usePlaceSuggestions(typed, origin.position);
+  const hasLargeText = useHasLargeText();
   if (!query && !origin.position) return null;
 
   const near = origin.source === "photo" ? "Near your photo" : "Near you now";
@@ -51,22 +58,26 @@ export function SuggestionList({ typed, origin, onChoose }: Props): ReactElement
           {title}
         </Txt>
         <View role="group" aria-label={title}>
-          {places.map((place) => (
-            <ListRow
-              key={place.id ?? `${place.name} ${place.lat} ${place.lon}`}
-              leading={<CategoryDisc category={place.category} />}
-              title={place.name}
-              detail={detailOf(place)}
-              trailing={
-                place.distanceM === null ? undefined : (
-                  <Txt variant="label" tone="secondary">
-                    {formatDistance(place.distanceM)}
-                  </Txt>
-                )
-              }
-              onPress={() => onChoose(place)}
-            />
-          ))}
+          {places.map((place) => {
+            const detail = detailOf(place, places);
+            const distance = place.distanceM !== null && formatDistance(place.distanceM);
+            return (
+              <ListRow
+                key={place.id ?? `${place.name} ${place.lat} ${place.lon}`}
+                leading={<CategoryDisc category={place.category} />}
+                title={place.name}
+                detail={distance && hasLargeText ? `${distance} · ${detail}` : detail}
+                trailing={
+                  distance && !hasLargeText ? (
+                    <Txt variant="label" tone="secondary">
+                      {distance}
+                    </Txt>
+                  ) : undefined
+                }
+                onPress={() => onChoose(place)}
+              />
+            );
+          })}
         </View>
         {isLoading && <Loading label="Looking for places…" />}
         {!isLoading && places.length === 0 && <Txt tone="secondary">{nothing}</Txt>}

@@ -11,7 +11,7 @@ import type { PhotoPicking } from "@/hooks/usePhotoPicking";
 import type { PhotoFacts } from "@/store/state/work";
 import { colors, radius, size, space } from "@/theme/tokens";
 
-import { PhotoGrid } from "./PhotoGrid";
+import { PhotoGrid, TILE_TEXT_SCALE } from "./PhotoGrid";
 import { PhotoView } from "./PhotoView";
 import { UploadBadge } from "./UploadBadge";
 
@@ -44,7 +44,11 @@ export function PhotoChooser({ photoIds, picking, onAdd, onRemove }: Props): Rea
       ) : (
         <Icon name="photo" size={28} color={colors.accent.icon} />
       )}
-      <Txt variant="label" centered>
+      <Txt
+        variant="label"
+        centered
+        maxFontSizeMultiplier={photoIds.length > 0 ? TILE_TEXT_SCALE : undefined}
+      >
         Add photos
       </Txt>
     </Press>

@@ -16,15 +16,17 @@ type Props = { photoIds: string[] };
 export function PhotoGallery({ photoIds }: Props): ReactElement | null {
   const [opened, setOpened] = useState<number | null>(null);
   const [lead, ...rest] = photoIds.map((id, index) => (
-    <Press
-      key={id}
-      aria-label={`Open photo ${index + 1}`}
-      onPress={() => setOpened(index)}
-      style={index === 0 ? styles.lead : styles.tile}
-    >
-      <PhotoView photoId={id} size={index === 0 ? "full" : "thumb"} style={styles.photo} />
+    <View key={id} style={index === 0 ? styles.lead : styles.tile}>
+      <Press
+        aria-label={`Open photo ${index + 1}`}
+        onPress={() => setOpened(index)}
+        style={styles.tile}
+      >
+        <PhotoView photoId={id} size={index === 0 ? "full" : "thumb"} style={styles.photo} />
+      </Press>
+      {/* Inside the button, its label would keep this from a screen reader. */}
       <UploadBadge photoId={id} style={styles.badge} />
-    </Press>
+    </View>
   ));
   if (!lead) return null;
 
@@ -47,5 +49,5 @@ const styles = StyleSheet.create({
   lead: { aspectRatio: 4 / 3 },
   tile: { flex: 1 },
   photo: { flex: 1, borderRadius: radius.photo },
-  badge: { position: "absolute", left: space.xs, bottom: space.xs },
+  badge: { position: "absolute", left: space.xs, bottom: space.xs, pointerEvents: "none" },
 });

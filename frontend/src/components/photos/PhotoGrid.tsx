@@ -3,6 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "@/theme/tokens";
 
+/** A tile is a third of the screen wide whatever the text size, so words on it grow only so far. */
+export const TILE_TEXT_SCALE = 1.2;
+
 type Props = { children: ReactNode };
 
 /** Square cells, three to a row, each filled by one child. */

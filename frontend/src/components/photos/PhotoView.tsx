@@ -8,6 +8,8 @@ import { Txt } from "@/components/ui/Txt";
 import { usePhotoUri } from "@/hooks/usePhotoUri";
 import { colors, space } from "@/theme/tokens";
 
+import { TILE_TEXT_SCALE } from "./PhotoGrid";
+
 type Props = {
   photoId: string;
   size: PhotoSize;
@@ -39,7 +41,13 @@ export function PhotoView({
       {isUnavailable || hasNoPreview ? (
         <View style={styles.placeholder}>
           <Icon name={hasNoPreview ? "photo" : "cloudOff"} color={colors.text.faint} />
-          <Txt variant="caption" tone="secondary" centered numberOfLines={2}>
+          <Txt
+            variant="caption"
+            tone="secondary"
+            centered
+            numberOfLines={2}
+            maxFontSizeMultiplier={TILE_TEXT_SCALE}
+          >
             {hasNoPreview ? "No preview yet" : "Not loaded yet"}
           </Txt>
         </View>

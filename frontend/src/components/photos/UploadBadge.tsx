@@ -5,6 +5,8 @@ import { Badge } from "@/components/ui/Badge";
 import { useJournalState } from "@/hooks/useJournal";
 import { selectUploadState } from "@/store/view/queue";
 
+import { TILE_TEXT_SCALE } from "./PhotoGrid";
+
 type Props = { photoId: string; style?: StyleProp<ViewStyle> };
 
 const BADGES = {
@@ -16,5 +18,7 @@ const BADGES = {
 /** Shows nothing once the photo is up. */
 export function UploadBadge({ photoId, style }: Props): ReactElement | null {
   const state = useJournalState((journal) => selectUploadState(journal, photoId));
-  return state === "done" ? null : <Badge {...BADGES[state]} style={style} />;
+  return state === "done" ? null : (
+    <Badge {...BADGES[state]} maxTextScale={TILE_TEXT_SCALE} style={style} />
+  );
 }

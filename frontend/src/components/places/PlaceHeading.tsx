@@ -7,6 +7,7 @@ import type { Place } from "@date-record/core/records/types";
 import { CategoryDisc } from "@/components/memories/CategoryDisc";
 import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
+import { useHasLargeText } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { useJournalState } from "@/hooks/useJournal";
 import { selectIsPlacePending } from "@/store/view/ratings";
@@ -23,9 +24,10 @@ function visitCount(visits: number): string {
 
 export function PlaceHeading({ place: { id, name, category }, visits }: Props): ReactElement {
   const isPending = useJournalState((state) => selectIsPlacePending(state, id));
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.heading}>
-      <CategoryDisc category={category} size={48} />
+      {!hasLargeText && <CategoryDisc category={category} size={48} />}
       <View style={styles.words}>
         <Txt variant="cardTitle" heading={2}>
           {name}

@@ -6,6 +6,7 @@ import { tasteMatch } from "@date-record/core/ratings";
 
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
+import { useHasLargeText } from "@/components/ui/layout";
 import { Stars } from "@/components/ui/Stars";
 import { Txt } from "@/components/ui/Txt";
 import { useJournalState, useSpace } from "@/hooks/useJournal";
@@ -25,31 +26,40 @@ export function RatingPair({ placeId }: Props): ReactElement {
   const myName = useJournalState((state) => selectMe(state)?.nickname);
   const partnerName = useJournalState(selectPartnerName);
   const saving = useSubmit();
+  const hasLargeText = useHasLargeText();
   const match = tasteMatch(mine, theirs);
   const prompt = mine === null ? "Rate this place" : "Change your rating";
+
+  const matchFigure = match !== null && (
+    <View
+      accessible
+      role="img"
+      aria-label={`Taste match ${match}%`}
+      style={[styles.match, !hasLargeText && styles.between]}
+    >
+      <Txt variant="figure" maxFontSizeMultiplier={1.3} style={styles.figure}>
+        {match}%
+      </Txt>
+      <Txt
+        variant="eyebrow"
+        tone="accent"
+        style={styles.caption}
+        centered
+        maxFontSizeMultiplier={1.3}
+      >
+        Taste match
+      </Txt>
+    </View>
+  );
 
   return (
     <Card style={styles.card}>
       <View style={styles.sides}>
         <RatingSide who="me" name={myName} label="You" stars={mine} />
-        {match !== null && (
-          <View accessible role="img" aria-label={`Taste match ${match}%`} style={styles.match}>
-            <Txt variant="figure" maxFontSizeMultiplier={1.3} style={styles.figure}>
-              {match}%
-            </Txt>
-            <Txt
-              variant="eyebrow"
-              tone="accent"
-              style={styles.caption}
-              centered
-              maxFontSizeMultiplier={1.3}
-            >
-              Taste match
-            </Txt>
-          </View>
-        )}
+        {!hasLargeText && matchFigure}
         <RatingSide who="partner" name={partnerName} label={partnerName} stars={theirs} />
       </View>
+      {hasLargeText && matchFigure}
       <View style={styles.rate}>
         <Txt variant="caption" tone="secondary">
           {prompt}
@@ -74,7 +84,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface.raised,
   },
   sides: { flexDirection: "row" },
-  match: { flex: 1, alignItems: "center", justifyContent: "center" },
+  match: { alignItems: "center", justifyContent: "center" },
+  between: { flex: 1 },
   figure: { fontSize: 34, lineHeight: 42 },
   caption: { paddingHorizontal: space.sm },
   rate: {

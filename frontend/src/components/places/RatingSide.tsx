@@ -12,7 +12,7 @@ export function RatingSide({ who, name, label, stars }: Props): ReactElement {
   return (
     <View style={styles.side}>
       <PersonDot who={who} name={name ?? label} />
-      <Txt variant="label" numberOfLines={1} style={styles.name}>
+      <Txt variant="label" centered maxFontSizeMultiplier={1.6} style={styles.name}>
         {label}
       </Txt>
       {stars === null ? (
@@ -28,5 +28,6 @@ export function RatingSide({ who, name, label, stars }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   side: { flex: 1, alignItems: "center", gap: space.xs },
-  name: { maxWidth: "100%" },
+  // Grows, so that both sides' stars stay level when one name takes two lines.
+  name: { flexGrow: 1, maxWidth: "100%" },
 });

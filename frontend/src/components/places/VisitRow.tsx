@@ -34,8 +34,8 @@ export function VisitRow({ memory }: Props): ReactElement {
         <Txt variant="small" tone="secondary" numberOfLines={1}>
           {memory.text.trim() || `By ${isMine ? "you" : partnerName}`}
         </Txt>
+        <MemoryBadge memoryId={memory.id} style={styles.badge} />
       </View>
-      <MemoryBadge memoryId={memory.id} style={styles.badge} />
       <Icon name="chevronRight" size={18} color={colors.text.faint} />
     </Press>
   );
@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   thumb: { width: size.button, height: size.button, borderRadius: radius.photo },
   blank: { alignItems: "center", justifyContent: "center", backgroundColor: colors.surface.raised },
   words: { flex: 1 },
-  badge: { alignSelf: "center" },
+  badge: { marginTop: space.xs },
 });

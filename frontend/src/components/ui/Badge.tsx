@@ -11,15 +11,23 @@ type Props = {
   /** Gold is for what is still pending. */
   tone?: "secondary" | "gold" | "success" | "accent";
   icon?: IconName;
+  /** For a badge that has to fit a photo. */
+  maxTextScale?: number;
   style?: StyleProp<ViewStyle>;
 };
 
 /** Its fill is near opaque, so it reads over a photo too. */
-export function Badge({ label, tone = "secondary", icon, style }: Props): ReactElement {
+export function Badge({
+  label,
+  tone = "secondary",
+  icon,
+  maxTextScale,
+  style,
+}: Props): ReactElement {
   return (
     <View style={[styles.badge, style]}>
       {icon && <Icon name={icon} size={14} color={colors.text[tone]} />}
-      <Txt variant="caption" tone={tone} style={styles.label}>
+      <Txt variant="caption" tone={tone} maxFontSizeMultiplier={maxTextScale} style={styles.label}>
         {label}
       </Txt>
     </View>

@@ -18,6 +18,11 @@ export function useListClearance(): number {
   return useCoveredFoot() + space.xl + (use(TabFrame) ? size.plus + space.lg : 0);
 }
 
+/** Whether the phone's text is too large for two columns of it to hold whole words. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= 1.3;
+}
+
 /** The app's width, which in a wide window is less than the window's. */
 export function useColumnWidth(): number {
   return Math.min(useWindowDimensions().width, size.column);
