@@ -39,6 +39,8 @@ export function PhotoViewer({ photoIds, startAt, onClose }: Props): ReactElement
         <FlatList
           ref={pager}
           horizontal
+          // Lets a browser's arrow keys turn the pages.
+          tabIndex={0}
           pagingEnabled
           showsHorizontalScrollIndicator={false}
           data={photoIds}

@@ -38,7 +38,11 @@ export function LeavingCard(): ReactElement {
           iconColor={colors.text.accent}
           title={`Unpair from ${partner}`}
           detail={`Your journal is kept for ${DAYS_KEPT_AFTER_UNPAIRING} days`}
-          trailing={unpairing.isBusy ? <ActivityIndicator color={colors.text.faint} /> : undefined}
+          trailing={
+            unpairing.isBusy ? (
+              <ActivityIndicator aria-hidden color={colors.text.faint} />
+            ) : undefined
+          }
           onPress={unpairing.begin}
         />
         <ListRow

@@ -13,6 +13,9 @@ import { colors, size } from "@/theme/tokens";
 
 type Props = { label: string; onDismiss: () => void; children: ReactNode };
 
+// react-native-web takes `role` from a modal under another one, but leaves its `aria-modal`.
+const STAYS_A_DIALOG = { accessibilityRole: "dialog" } as object;
+
 /** Dims the app behind a sheet, and dismisses on a tap outside, the back button or Escape. */
 export function SheetLayer({ label, onDismiss, children }: Props): ReactElement {
   useEffect(() => {
@@ -40,7 +43,7 @@ export function SheetLayer({ label, onDismiss, children }: Props): ReactElement 
   // A browser's modal traps keyboard focus. A phone's would keep a confirm dialog from opening over it.
   if (Platform.OS === "web") {
     return (
-      <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+      <Modal transparent {...STAYS_A_DIALOG} aria-label={label} onRequestClose={onDismiss}>
         <View style={styles.scrim}>{content}</View>
       </Modal>
     );
