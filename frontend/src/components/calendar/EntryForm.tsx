@@ -8,7 +8,6 @@ import { plainDateSchema } from "@date-record/core/scalars";
 
 import { Chips } from "@/components/ui/Chips";
 import { FieldFrame } from "@/components/ui/FieldFrame";
-import { goBack } from "@/components/ui/ScreenHeader";
 import { TextField } from "@/components/ui/TextField";
 import { ToggleRow } from "@/components/ui/ToggleRow";
 import { useDraft } from "@/hooks/useDraft";
@@ -53,7 +52,10 @@ export function EntryForm({ entry, day }: Props): ReactElement {
   }
 
   async function save(): Promise<void> {
-    if (entry) return reviseEntry(space, entry, draft.value, zone).then(goBack);
+    if (entry) {
+      await reviseEntry(space, entry, draft.value, zone);
+      return router.dismissTo(`/entry/${entry.id}`);
+    }
     const values = { title, span, placeId, isAppointment, reminderLeadMin };
     const startDay = await addEntry(space, values, zone);
     router.dismissTo({ pathname: "/calendar", params: startDay === day ? {} : { day: startDay } });

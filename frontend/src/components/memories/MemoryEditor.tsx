@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import type { Memory } from "@date-record/core/records/types";
@@ -7,7 +8,6 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { DateField } from "@/components/ui/DateField";
 import { Screen } from "@/components/ui/Screen";
-import { goBack } from "@/components/ui/ScreenHeader";
 import { Txt } from "@/components/ui/Txt";
 import { useDraft } from "@/hooks/useDraft";
 import { useSpace } from "@/hooks/useJournal";
@@ -43,7 +43,7 @@ export function MemoryEditor({ memory }: Props): ReactElement {
   async function save(): Promise<void> {
     if (!(await saving.run(() => reviseMemory(space, memory, changes)))) return;
     feelSuccess();
-    goBack();
+    router.dismissTo(`/memory/${memory.id}`);
   }
 
   return (

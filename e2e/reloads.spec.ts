@@ -1,0 +1,30 @@
+import { sampleMemory } from "../frontend/test/support/sampleMemory";
+import { expect, test } from "./support/fixtures";
+import { button, shown } from "./support/notes";
+
+test("an edit saved after a reload lands on its record, as it does without one", async ({
+  couple: { ana },
+  openPhone,
+}) => {
+  const { memoryId } = await sampleMemory(ana);
+  const day = "2027-05-20";
+  const entryId = await ana.put("entry", { title: "Picnic", start: day, end: day, allDay: true });
+  const page = await openPhone(ana);
+
+  for (const [kind, id, field] of [
+    ["memory", memoryId, "The story"],
+    ["entry", entryId, "Title"],
+  ]) {
+    await page.goto(`/${kind}/${id}`);
+    for (const words of ["Without a reload", "After a reload"]) {
+      await button(page, `Edit ${kind}`).click();
+      if (words === "After a reload") await page.reload();
+      await page.getByLabel(field).fill(words);
+      await button(page, "Save").click();
+      await expect(page).toHaveURL(`/${kind}/${id}`);
+      await expect(shown(page, words)).toBeVisible();
+    }
+    await button(page, "Back").click();
+    await expect(page).toHaveURL("/");
+  }
+});
