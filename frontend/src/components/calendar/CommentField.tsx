@@ -38,7 +38,7 @@ export function CommentField({ entryId, onSent }: Props): ReactElement {
       }}
       trailing={
         <IconButton
-          icon="pointer"
+          icon="send"
           label="Send comment"
           color={colors.text.accent}
           disabled={!text.trim()}

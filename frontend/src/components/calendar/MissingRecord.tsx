@@ -21,15 +21,17 @@ export function MissingRecord({ what, draftKey }: Props): ReactElement {
     return draft?.title ?? draft?.text;
   });
 
+  const title = what === "entry" ? "Entry" : "Special day";
+
   if (!hasLoaded) {
     return (
-      <Screen back pageTitle="Calendar">
+      <Screen back title={title}>
         <Loading label="Fetching your plans…" />
       </Screen>
     );
   }
   return (
-    <Screen back pageTitle="Calendar">
+    <Screen back title={title}>
       <EmptyState
         icon="calendar"
         title={`This ${what} is gone`}

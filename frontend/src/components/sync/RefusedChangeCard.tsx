@@ -63,7 +63,9 @@ export function RefusedChangeCard(): ReactElement | null {
             {SUBJECTS[change.type]} couldn’t be {change.op === "delete" ? "deleted" : "saved"}
           </Txt>
           <Txt variant="small" tone="secondary">
-            {change.refusal?.message.replace(FIELD_PREFIX, "")}
+            {change.refusal?.code === "gone"
+              ? "What it belongs to was deleted."
+              : change.refusal?.message.replace(FIELD_PREFIX, "")}
           </Txt>
         </View>
         {text ? (
