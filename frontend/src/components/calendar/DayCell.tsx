@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 
 import type { PlainDate } from "@date-record/core/scalars";
@@ -7,43 +7,45 @@ import { feelTap } from "@/services/haptics";
 import { colors, motion, radius, size, typeScale } from "@/theme/tokens";
 import { formatCount, formatDate } from "@/utils/format";
 
-export interface DayMarks {
+type Props = {
   date: PlainDate;
   isToday: boolean;
   isSelected: boolean;
-  entryCount: number;
-  specialCount: number;
-  dotColors: string[];
+  myEntries: number;
+  theirEntries: number;
+  specialDays: number;
   onSelect: (date: PlainDate) => void;
-}
-
-type Props = { marking?: DayMarks };
+};
 
 const DISC = 34;
 const RING = 1;
 const DOT = 5;
 
-function spoken({ date, isToday, entryCount, specialCount }: DayMarks): string {
+function spoken({ date, isToday, myEntries, theirEntries, specialDays }: Props): string {
   const counted = (count: number, one: string, many: string): string | false =>
     count > 0 && `${formatCount(count)} ${count === 1 ? one : many}`;
   const parts = [
     isToday && "Today",
     formatDate(date, "full"),
-    counted(entryCount, "entry", "entries"),
-    counted(specialCount, "special day", "special days"),
+    counted(myEntries + theirEntries, "entry", "entries"),
+    counted(specialDays, "special day", "special days"),
   ];
   return parts.filter(Boolean).join(", ");
 }
 
 // Not a `Press`: setting up a month's worth of springs would slow every turn of the page.
-export function DayCell({ marking }: Props): ReactElement | null {
-  if (!marking) return null;
-  const { date, isToday, isSelected, dotColors, onSelect } = marking;
+export const DayCell = memo(function DayCell(props: Props): ReactElement {
+  const { date, isToday, isSelected, onSelect } = props;
+  const dots = [
+    props.specialDays > 0 && styles.special,
+    props.myEntries > 0 && styles.mine,
+    props.theirEntries > 0 && styles.theirs,
+  ].filter(Boolean);
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={spoken(marking)}
+      aria-label={spoken(props)}
       onPress={() => {
         feelTap();
         onSelect(date);
@@ -56,19 +58,19 @@ export function DayCell({ marking }: Props): ReactElement | null {
       >
         {formatCount(Number(date.slice(8)))}
       </Text>
-      {dotColors.length > 0 && (
+      {dots.length > 0 && (
         <View style={styles.dots}>
-          {dotColors.map((backgroundColor) => (
-            <View key={backgroundColor} testID="dot" style={[styles.dot, { backgroundColor }]} />
+          {dots.map((fill, index) => (
+            <View key={index} testID="dot" style={[styles.dot, fill]} />
           ))}
         </View>
       )}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: "stretch", alignItems: "center", minHeight: size.button, gap: 2 },
+  cell: { flex: 1, alignItems: "center", minHeight: size.button, gap: 2 },
   pressed: { opacity: motion.pressedOpacity, transform: [{ scale: motion.pressedScale }] },
   disc: {
     ...typeScale.body,
@@ -90,4 +92,7 @@ const styles = StyleSheet.create({
   },
   dots: { flexDirection: "row", gap: 3 },
   dot: { width: DOT, height: DOT, borderRadius: radius.pill },
+  special: { backgroundColor: colors.gold },
+  mine: { backgroundColor: colors.person.me },
+  theirs: { backgroundColor: colors.person.partner },
 });

@@ -1,9 +1,7 @@
-import { memo, useState, type ComponentProps, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-// The package's index would also load its agenda, timeline and list views.
-import Calendar from "react-native-calendars/src/calendar";
 
-import type { Day } from "@date-record/core/calendar/month";
+import { inWeeks, type Day } from "@date-record/core/calendar/month";
 import type { PlainDate } from "@date-record/core/scalars";
 import { monthStart } from "@date-record/core/time";
 
@@ -15,7 +13,7 @@ import { weekStart } from "@/services/weekStart";
 import { colors } from "@/theme/tokens";
 import { formatMonth } from "@/utils/format";
 
-import { DayCell, type DayMarks } from "./DayCell";
+import { DayCell } from "./DayCell";
 import { WeekdayRow } from "./WeekdayRow";
 
 type Props = {
@@ -24,21 +22,6 @@ type Props = {
   selected: PlainDate;
   onSelect: (date: PlainDate) => void;
 };
-
-type CalendarProps = ComponentProps<typeof Calendar>;
-
-const THEME = { calendarBackground: colors.clear, weekVerticalMargin: 0 };
-/** The library's header words its months in English, so ours stands above the grid instead. */
-const noHeader = (): null => null;
-
-function dotColorsOf({ entries, occasions }: Day, myId: string): string[] {
-  const dots = [
-    occasions.length > 0 && colors.gold,
-    entries.some((entry) => entry.authorId === myId) && colors.person.me,
-    entries.some((entry) => entry.authorId !== myId) && colors.person.partner,
-  ];
-  return dots.filter((color) => color !== false);
-}
 
 export const MonthGrid = memo(function MonthGrid({
   days,
@@ -49,18 +32,25 @@ export const MonthGrid = memo(function MonthGrid({
   const { userId } = useSpace().owner;
   const [firstDay] = useState(weekStart);
   const first = monthStart(selected);
-  const marks = days.map((day): [PlainDate, DayMarks] => [
-    day.date,
-    {
-      date: day.date,
-      isToday: day.date === today,
-      isSelected: day.date === selected,
-      entryCount: day.entries.length,
-      specialCount: day.occasions.length,
-      dotColors: dotColorsOf(day, userId),
-      onSelect,
-    },
-  ]);
+
+  // Keyed by column, so that turning the month rewrites the cells instead of building new ones.
+  function cellOf(day: Day | undefined, column: number): ReactElement {
+    if (!day) return <View key={column} style={styles.fill} />;
+    const { date, entries, occasions } = day;
+    const myEntries = entries.filter((entry) => entry.authorId === userId).length;
+    return (
+      <DayCell
+        key={column}
+        date={date}
+        isToday={date === today}
+        isSelected={date === selected}
+        myEntries={myEntries}
+        theirEntries={entries.length - myEntries}
+        specialDays={occasions.length}
+        onSelect={onSelect}
+      />
+    );
+  }
 
   function turn(months: number): void {
     const next = monthStart(first, months);
@@ -89,18 +79,11 @@ export const MonthGrid = memo(function MonthGrid({
       </View>
       <WeekdayRow firstDay={firstDay} />
       <View role="radiogroup" aria-label="Day">
-        <Calendar
-          key={first}
-          current={first}
-          firstDay={firstDay}
-          hideExtraDays
-          customHeader={noHeader}
-          // The library hands each day its marking untouched, whatever that holds.
-          dayComponent={DayCell as CalendarProps["dayComponent"]}
-          markedDates={Object.fromEntries(marks) as CalendarProps["markedDates"]}
-          theme={THEME}
-          style={styles.grid}
-        />
+        {inWeeks(days, firstDay).map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map(cellOf)}
+          </View>
+        ))}
       </View>
     </View>
   );
@@ -109,5 +92,5 @@ export const MonthGrid = memo(function MonthGrid({
 const styles = StyleSheet.create({
   head: { flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
-  grid: { paddingLeft: 0, paddingRight: 0 },
+  week: { flexDirection: "row" },
 });
