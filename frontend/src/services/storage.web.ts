@@ -1,4 +1,4 @@
-import { delMany, getMany, keys, setMany } from "idb-keyval";
+import { delMany, keys, promisifyRequest, setMany } from "idb-keyval";
 
 import { browserTable } from "./browserDatabase";
 import type { KeyValueStorage, StorageClaim } from "./device";
@@ -23,6 +23,18 @@ function holdWriterLock(onWait: () => void): Promise<StorageClaim> {
   });
 }
 
+/** One request for the span that the keys cover: a request each would double a launch's reading. */
+async function read(wanted: readonly string[]): Promise<(string | null)[]> {
+  if (wanted.length === 0) return [];
+  const sorted = [...wanted].sort();
+  const span = IDBKeyRange.bound(sorted[0], sorted.at(-1));
+  const [found, values] = await table("readonly", (store) =>
+    Promise.all([promisifyRequest(store.getAllKeys(span)), promisifyRequest(store.getAll(span))]),
+  );
+  const stored = new Map(found.map((key, index) => [key, values[index] as string]));
+  return wanted.map((key) => stored.get(key) ?? null);
+}
+
 export const storage: KeyValueStorage = {
   async claim(onWait) {
     // Locks, location and random ids all need HTTPS or localhost.
@@ -31,7 +43,7 @@ export const storage: KeyValueStorage = {
     return claimed;
   },
   keys: () => keys<string>(table),
-  read: async (wanted) => (await getMany<string>([...wanted], table)).map((value) => value ?? null),
+  read,
   write: (entries) => setMany(entries, table),
   remove: (unwanted) => delMany([...unwanted], table),
 };
