@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { RefreshControl, ScrollView } from "react-native";
 
 import { useListClearance } from "@/components/ui/layout";
-import { RestWhileCovered } from "@/components/ui/RestWhileCovered";
 import type { AlbumRow } from "@/store/view/album";
 import { colors, space } from "@/theme/tokens";
 
@@ -42,17 +41,15 @@ export function AlbumList({ rows, isRefreshing, onRefresh }: Props): ReactElemen
     );
   }
   return (
-    <RestWhileCovered>
-      <FlashList
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        maintainVisibleContentPosition={FOLLOW_THE_TOP}
-        ListHeaderComponent={AlbumCover}
-        refreshControl={refreshControl}
-        contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom }}
-      />
-    </RestWhileCovered>
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      ListHeaderComponent={AlbumCover}
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom }}
+    />
   );
 }

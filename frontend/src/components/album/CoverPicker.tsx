@@ -5,7 +5,6 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useListClearance } from "@/components/ui/layout";
-import { RestWhileCovered } from "@/components/ui/RestWhileCovered";
 import { Screen } from "@/components/ui/Screen";
 import { goBack } from "@/components/ui/ScreenHeader";
 import { useJournalState, useSpace } from "@/hooks/useJournal";
@@ -46,17 +45,15 @@ export function CoverPicker(): ReactElement {
           message="A photo can be the cover once it has uploaded."
         />
       ) : (
-        <RestWhileCovered>
-          <FlashList
-            role="radiogroup"
-            aria-label="Photos"
-            data={photos}
-            numColumns={3}
-            keyExtractor={(photo) => photo.id}
-            renderItem={({ item }) => <CoverChoice photo={item} onChoose={choose} />}
-            contentContainerStyle={{ paddingHorizontal: space.gutter - space.xs, paddingBottom }}
-          />
-        </RestWhileCovered>
+        <FlashList
+          role="radiogroup"
+          aria-label="Photos"
+          data={photos}
+          numColumns={3}
+          keyExtractor={(photo) => photo.id}
+          renderItem={({ item }) => <CoverChoice photo={item} onChoose={choose} />}
+          contentContainerStyle={{ paddingHorizontal: space.gutter - space.xs, paddingBottom }}
+        />
       )}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useJournalState } from "@/hooks/useJournal";
 
 import { BlockedNotice } from "./BlockedNotice";
 import { stackOptions } from "./navigation";
+import { inScene } from "./Scene";
 
 /** Offers only the routes that the session allows; any other address leads to the first of them. */
 export function SessionRoutes(): ReactElement | null {
@@ -21,7 +22,7 @@ export function SessionRoutes(): ReactElement | null {
   if (phase === "blocked") return <BlockedNotice obstacle={session.obstacle} />;
 
   return (
-    <Stack screenOptions={stackOptions}>
+    <Stack screenOptions={stackOptions} screenLayout={inScene}>
       <Stack.Protected guard={phase === "paired"}>
         <Stack.Screen name="(journal)" />
       </Stack.Protected>

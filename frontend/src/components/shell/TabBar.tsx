@@ -3,16 +3,20 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { Press } from "@/components/ui/Press";
-import { Txt } from "@/components/ui/Txt";
-import { colors, radius, size, space } from "@/theme/tokens";
+import { useSteadyCallback } from "@/hooks/useSteadyCallback";
+import { colors, size, space } from "@/theme/tokens";
+
+import { TabButton } from "./TabButton";
 
 type Props = BottomTabBarProps;
 
-/** The bar's height is fixed, as the system's are, so its labels grow only so far. */
-const LABEL_SCALE_LIMIT = 1.25;
-
 export function TabBar({ state, descriptors, navigation, insets }: Props): ReactElement {
+  const open = useSteadyCallback((index: number) => {
+    const { key, name } = state.routes[index]!;
+    const event = navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+    if (index !== state.index && !event.defaultPrevented) navigation.navigate(name);
+  });
+
   return (
     <View
       role="navigation"
@@ -25,50 +29,17 @@ export function TabBar({ state, descriptors, navigation, insets }: Props): React
         {state.routes.map((route, index) => {
           const { title, tabBarIcon, tabBarBadge, tabBarAccessibilityLabel } =
             descriptors[route.key]?.options ?? {};
-          const focused = index === state.index;
-          const tone = focused ? "main" : "faint";
-
-          function open(): void {
-            const event = navigation.emit({
-              type: "tabPress",
-              target: route.key,
-              canPreventDefault: true,
-            });
-            if (!focused && !event.defaultPrevented) navigation.navigate(route.name);
-          }
-
           return (
-            <Press
+            <TabButton
               key={route.key}
-              role="tab"
-              aria-selected={focused}
-              aria-label={tabBarAccessibilityLabel ?? title}
-              onPress={open}
-              style={styles.tab}
-            >
-              {tabBarIcon?.({ focused, color: colors.text[tone], size: 24 })}
-              <Txt
-                variant="caption"
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={LABEL_SCALE_LIMIT}
-                style={styles.label}
-              >
-                {title}
-              </Txt>
-              {tabBarBadge ? (
-                <View style={styles.badge}>
-                  <Txt
-                    variant="caption"
-                    tone="onAccent"
-                    allowFontScaling={false}
-                    style={styles.label}
-                  >
-                    {tabBarBadge}
-                  </Txt>
-                </View>
-              ) : null}
-            </Press>
+              index={index}
+              isFocused={index === state.index}
+              title={title}
+              spokenTitle={tabBarAccessibilityLabel}
+              icon={tabBarIcon}
+              badge={tabBarBadge}
+              onOpen={open}
+            />
           );
         })}
       </View>
@@ -87,22 +58,4 @@ const styles = StyleSheet.create({
     backgroundColor: Platform.OS === "ios" ? colors.clear : colors.surface.bar,
   },
   tabs: { flex: 1, flexDirection: "row", padding: space.xs },
-  tab: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    borderRadius: radius.field,
-  },
-  label: { fontSize: 11 },
-  badge: {
-    position: "absolute",
-    top: 2,
-    left: "54%",
-    minWidth: 16,
-    alignItems: "center",
-    paddingHorizontal: space.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent.fill,
-  },
 });

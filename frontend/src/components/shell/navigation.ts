@@ -1,4 +1,5 @@
 import { DarkTheme } from "expo-router";
+import { Platform } from "react-native";
 
 import { colors } from "@/theme/tokens";
 
@@ -8,5 +9,9 @@ export const navigationTheme = {
   colors: { ...DarkTheme.colors, background: colors.screen.bottom, card: colors.screen.bottom },
 };
 
-/** Each screen draws its own header. */
-export const stackOptions = { headerShown: false } as const;
+export const stackOptions = {
+  // Each screen draws its own header.
+  headerShown: false,
+  // Otherwise a browser drops a covered screen's layout, and a list with no size draws every row.
+  presentation: Platform.OS === "web" ? "transparentModal" : "card",
+} as const;

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -20,13 +20,18 @@ type Props = {
 /** Later siblings arrive together, so the end of a long list never waits. */
 const LAST_STAGGERED = 6;
 
+/** True inside a screen that was built ahead and has yet to be opened. */
+export const Unseen = createContext(false);
+
 export function Entrance({ children, order = 0, style }: Props): ReactElement {
   const arrived = useSharedValue(useReducedMotion() ? 1 : 0);
+  const isUnseen = use(Unseen);
 
   useEffect(() => {
+    if (isUnseen) return;
     const delay = Math.min(order, LAST_STAGGERED) * motion.staggerMs;
     arrived.set(withDelay(delay, withTiming(1, { duration: motion.entranceMs })));
-  }, [arrived, order]);
+  }, [arrived, order, isUnseen]);
 
   const arriving = useAnimatedStyle(() => ({
     opacity: arrived.get(),

@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { colors } from "@/theme/tokens";
@@ -7,7 +7,7 @@ import { colors } from "@/theme/tokens";
 const { top, middle, bottom } = colors.screen;
 
 /** The plum-to-black ground; fills its parent. */
-export function Glow(): ReactElement {
+export const Glow = memo(function Glow(): ReactElement {
   return (
     <LinearGradient
       colors={[top, middle, bottom]}
@@ -15,4 +15,4 @@ export function Glow(): ReactElement {
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

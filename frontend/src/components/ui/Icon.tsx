@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View, type ColorValue } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -10,7 +10,12 @@ export type { IconName };
 type Props = { name: IconName; size?: number; color?: ColorValue; filled?: boolean };
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ name, size = 24, color = colors.text.main, filled }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = colors.text.main,
+  filled,
+}: Props): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24">
@@ -25,4 +30,4 @@ export function Icon({ name, size = 24, color = colors.text.main, filled }: Prop
       </Svg>
     </View>
   );
-}
+});

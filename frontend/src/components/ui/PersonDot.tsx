@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radius, type Person } from "@/theme/tokens";
@@ -13,7 +13,11 @@ type Props = {
 };
 
 /** Decorative: the name belongs in the text beside it. */
-export function PersonDot({ who, name, size = name ? 28 : 10 }: Props): ReactElement {
+export const PersonDot = memo(function PersonDot({
+  who,
+  name,
+  size = name ? 28 : 10,
+}: Props): ReactElement {
   const [initial] = name?.trim().normalize("NFC") ?? "";
   return (
     <View
@@ -32,7 +36,7 @@ export function PersonDot({ who, name, size = name ? 28 : 10 }: Props): ReactEle
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dot: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },

@@ -1,5 +1,4 @@
-import { useIsFocused } from "expo-router";
-import { use, useEffect, type ReactElement, type ReactNode, type Ref } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,12 +10,12 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { setPageTitle } from "@/services/pageTitle";
 import { colors, space } from "@/theme/tokens";
 
 import { Glow } from "./Glow";
-import { TabFrame, useCoveredFoot, useListClearance } from "./layout";
+import { useCoveredFoot, useListClearance } from "./layout";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { WhileFocused } from "./WhileFocused";
 
 type Props = ScreenHeaderProps & {
   children?: ReactNode;
@@ -48,13 +47,6 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const coveredFoot = useCoveredFoot();
   const clearance = useListClearance();
-  const tabFrame = use(TabFrame);
-  const focused = useIsFocused();
-  const name = pageTitle ?? header.title;
-
-  useEffect(() => {
-    if (focused) setPageTitle(name);
-  }, [focused, name]);
 
   return (
     <View role="main" style={styles.fill}>
@@ -62,7 +54,7 @@ export function Screen({
       {/* Android too needs the padding: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
         {Boolean(header.title || header.back) && <ScreenHeader {...header} />}
-        {focused && tabFrame?.notices}
+        <WhileFocused pageTitle={pageTitle ?? header.title} />
         {scroll ? (
           <ScrollView
             ref={scrollRef}

@@ -24,10 +24,15 @@ export function Txt({
       {...(heading && { role: "heading", "aria-level": heading })}
       // The hero size is already past what large text asks for, and would leave the screen.
       maxFontSizeMultiplier={variant === "hero" ? 1.2 : undefined}
-      style={[typeScale[variant], { color: colors.text[tone] }, centered && styles.centered, style]}
+      style={[variants[variant], tones[tone], centered && styles.centered, style]}
       {...rest}
     />
   );
 }
 
+// Registered, so that a browser gets them as classes and not as a style on every element.
+const variants = StyleSheet.create({ ...typeScale });
+const tones = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors.text).map(([tone, color]) => [tone, { color }])),
+);
 const styles = StyleSheet.create({ centered: { textAlign: "center" } });

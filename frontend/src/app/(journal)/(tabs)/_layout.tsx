@@ -1,6 +1,8 @@
 import { Tabs, type BottomTabNavigationOptions } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 
+import { BuiltAhead } from "@/components/shell/BuiltAhead";
+import { Scene } from "@/components/shell/Scene";
 import { TabBar } from "@/components/shell/TabBar";
 import { RefusedChangeCard } from "@/components/sync/RefusedChangeCard";
 import { SyncStrip } from "@/components/sync/SyncStrip";
@@ -22,6 +24,20 @@ function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return { title, tabBarIcon: ({ color }) => <Icon name={icon} color={color} /> };
 }
 
+const TABS = {
+  index: tab("Map", "map"),
+  album: tab("Album", "album"),
+  calendar: tab("Calendar", "calendar"),
+  notes: tab("Notes", "notes"),
+  settings: tab("Settings", "settings"),
+};
+
+const inTab: ComponentProps<typeof Tabs>["screenLayout"] = ({ route, children }) => (
+  <Scene>
+    <BuiltAhead turn={Object.keys(TABS).indexOf(route.name)}>{children}</BuiltAhead>
+  </Scene>
+);
+
 export default function TabsLayout(): ReactElement {
   const waiting = useJournalState(selectWaitingNoteCount);
   const notesBadge = waiting > 0 && {
@@ -31,13 +47,16 @@ export default function TabsLayout(): ReactElement {
 
   return (
     <TabFrame value={tabFrame}>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-        <Tabs.Screen name="index" options={tab("Map", "map")} />
-        <Tabs.Screen name="album" options={tab("Album", "album")} />
-        {/* Built at launch, since its first month takes longer to draw than a tap may. */}
-        <Tabs.Screen name="calendar" options={{ ...tab("Calendar", "calendar"), lazy: false }} />
-        <Tabs.Screen name="notes" options={{ ...tab("Notes", "notes"), ...notesBadge }} />
-        <Tabs.Screen name="settings" options={tab("Settings", "settings")} />
+      <Tabs
+        screenOptions={{ headerShown: false, lazy: false }}
+        screenLayout={inTab}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="index" options={{ ...TABS.index, lazy: true }} />
+        <Tabs.Screen name="album" options={TABS.album} />
+        <Tabs.Screen name="calendar" options={TABS.calendar} />
+        <Tabs.Screen name="notes" options={{ ...TABS.notes, ...notesBadge }} />
+        <Tabs.Screen name="settings" options={TABS.settings} />
       </Tabs>
     </TabFrame>
   );
