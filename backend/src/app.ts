@@ -2,7 +2,6 @@ import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import websocket from "@fastify/websocket";
 import Fastify, { type FastifyInstance } from "fastify";
-import helmet from "helmet";
 import type { z } from "zod";
 
 import { accountRoutes, signInRoutes } from "./accounts/routes";
@@ -10,8 +9,10 @@ import { requireSession } from "./http/auth";
 import { answerError } from "./http/errors";
 import { loggerOptions } from "./http/logging";
 import { parseOrRefuse } from "./http/refusal";
+import { SECURITY_HEADERS } from "./http/securityHeaders";
 import { serveWebApp } from "./http/webApp";
 import { liveRoutes } from "./live/routes";
+import { merged } from "./merged";
 import { noteRoutes } from "./notes/routes";
 import { pairingRoutes } from "./pairing/routes";
 import { photoRoutes } from "./photos/routes";
@@ -24,19 +25,12 @@ const LIVE_MESSAGE_BYTES = 1024;
 /** Shorter replies fit one packet anyway. */
 const COMPRESS_FROM_BYTES = 1400;
 
-const CONTENT_POLICY = {
-  "img-src": ["'self'", "blob:", "data:"],
-  "connect-src": ["'self'", "blob:", "data:"],
-  "style-src": ["'self'", "'unsafe-inline'"],
-  "font-src": ["'self'", "data:"],
-  // It would break the app on a plain-HTTP address.
-  "upgrade-insecure-requests": null,
-};
-
 export async function buildApp(services: Services): Promise<FastifyInstance> {
   const { config, db } = services;
   const app = Fastify({
     logger: loggerOptions(config),
+    // Only failures are logged, so a logger of its own for each request would go unused.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: DEFAULT_BODY_BYTES,
     trustProxy: config.trustProxy ?? false,
     frameworkErrors: answerError,
@@ -52,14 +46,13 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   app.decorateRequest("session");
   app.addHook("preSerialization", (_request, reply, payload: object, done) => {
     reply.header("cache-control", "no-store");
-    done(null, { ...payload, serverTime: new Date().toISOString() });
+    done(null, merged(payload, { serverTime: new Date().toISOString() }));
   });
 
-  // Not through Fastify's plugin, which builds the whole policy again for each request.
-  const setSecurityHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
-  app.addHook("onRequest", (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
   await app.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
   await app.register(rateLimit, { global: false });
   await app.register(websocket, { options: { maxPayload: LIVE_MESSAGE_BYTES } });

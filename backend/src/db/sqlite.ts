@@ -11,7 +11,7 @@ import {
   type Transaction,
 } from "./database";
 import { migrate } from "./migrate";
-import { cachingRunner, sqliteDialect, type RunQuery } from "./sqliteDialect";
+import { cachingRunner, sqliteDialect, type RunQuery, type RunQuerySoon } from "./sqliteDialect";
 
 const BUSY_TIMEOUT_MS = 10_000;
 const OTHER_PROCESS_POLL_MS = 500;
@@ -38,13 +38,10 @@ class SqliteDatabase implements Database {
 
   constructor(private readonly handle: BetterSqlite.Database) {
     this.run = cachingRunner(handle);
-    this.writer = new Kysely({ dialect: sqliteDialect(async (query) => this.run(query)) });
-    this.read = new Kysely({
-      dialect: sqliteDialect(async (query) => {
-        while (this.openBatch) await this.openBatch;
-        return this.run(query);
-      }),
-    });
+    this.writer = new Kysely({ dialect: sqliteDialect(this.run) });
+    const runBetweenBatches: RunQuerySoon = (query) =>
+      this.openBatch ? this.openBatch.then(() => runBetweenBatches(query)) : this.run(query);
+    this.read = new Kysely({ dialect: sqliteDialect(runBetweenBatches) });
   }
 
   write<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
@@ -149,6 +146,8 @@ export async function openSqlite(file: string): Promise<Database> {
   handle.pragma("journal_mode = wal");
   // In WAL mode the default does not flush on commit.
   handle.pragma("synchronous = full");
+  // The log is folded in at 16 MB, not 4: an index page that many commits touch is copied once.
+  handle.pragma("wal_autocheckpoint = 4000");
   handle.pragma("secure_delete = on");
   handle.pragma("foreign_keys = on");
   // Savepoint journals would otherwise spill private text into temporary files.

@@ -75,7 +75,8 @@ export class Journal {
 
   /** Adds a record under the next sequence number. With `seq: null` it is never pulled. */
   async add(record: NewRecord): Promise<StoredRecord> {
-    const stored = withDefaults({ ...record, coupleId: this.coupleId });
+    const stored = withDefaults(record);
+    stored.coupleId = this.coupleId;
     if (record.seq !== null) stored.seq = this.nextSeq(stored);
     await insertRecord(this.tx.sql, stored);
     return stored;

@@ -34,14 +34,17 @@ export type NewRecord = Pick<StoredRecord, "id" | "type" | "authorId" | "fields"
 
 export function withDefaults(record: NewRecord): StoredRecord {
   return {
-    coupleId: null,
-    seq: null,
-    audienceId: null,
-    parentId: null,
-    aliasOf: null,
-    deleted: false,
-    clocks: {},
-    ...record,
+    id: record.id,
+    type: record.type,
+    coupleId: record.coupleId ?? null,
+    seq: record.seq ?? null,
+    authorId: record.authorId,
+    audienceId: record.audienceId ?? null,
+    parentId: record.parentId ?? null,
+    aliasOf: record.aliasOf ?? null,
+    deleted: record.deleted ?? false,
+    fields: record.fields,
+    clocks: record.clocks ?? {},
   };
 }
 

@@ -3,6 +3,7 @@ import { UNNAMED_SPOT } from "@date-record/core/records/types";
 
 import type { Journal } from "../journal/journal";
 import type { NewRecord, StoredRecord } from "../journal/records";
+import { merged } from "../merged";
 import { Rejection, unknownId } from "../sync/rejection";
 
 /** Stores a new note with all that only the server may set. */
@@ -11,24 +12,26 @@ export async function hideNote(
   draft: NewRecord & { authorId: string },
   place: StoredRecord | null,
 ): Promise<void> {
-  const { authorId, fields } = draft;
+  const { id, authorId, fields } = draft;
   const photoId = fields.photoId as string | null;
   if (photoId) await reservePhotoId(journal, draft, photoId);
   const spot = place?.fields ?? fields;
+  const serverSet = {
+    recipientId: journal.partnerOf(authorId),
+    placeName: place?.fields.name ?? UNNAMED_SPOT,
+    lat: spot.lat,
+    lon: spot.lon,
+    radiusM: NOTE_RADIUS_M,
+    status: "hidden",
+    openedAt: null,
+  };
   await journal.add({
-    ...draft,
+    id,
+    type: "note",
+    authorId,
     // Withheld until its photo is stored, so that it never opens with a part missing.
     audienceId: photoId ? authorId : null,
-    fields: {
-      ...fields,
-      recipientId: journal.partnerOf(authorId),
-      placeName: place?.fields.name ?? UNNAMED_SPOT,
-      lat: spot.lat,
-      lon: spot.lon,
-      radiusM: NOTE_RADIUS_M,
-      status: "hidden",
-      openedAt: null,
-    },
+    fields: merged(fields, serverSet),
   });
 }
 

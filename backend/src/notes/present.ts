@@ -1,6 +1,7 @@
 import type { LockedNote, Note, ReadableNote } from "@date-record/core/records/types";
 
 import type { StoredRecord } from "../journal/records";
+import { merged } from "../merged";
 
 export type NoteFields = Omit<ReadableNote, "type" | "id">;
 
@@ -28,7 +29,7 @@ export function presentNote(record: StoredRecord, viewerId: string): Note {
   };
   if (!mayReadNote(record, viewerId)) return locked;
   const { title, body, photoId, openedAt } = note;
-  const readable = { ...locked, title, body, photoId, openedAt };
+  const readable = merged(locked, { title, body, photoId, openedAt });
   return record.audienceId === null ? readable : { ...readable, awaitsPhoto: true };
 }
 

@@ -60,7 +60,7 @@ export async function pullRecords(sql: Sql, member: Member, since?: string): Pro
   const [head] = await selectHead(sql, member);
   if (!head) throw notPaired();
   const after = since ? await positionOf(sql, member.coupleId, head.seq, since) : 0;
-  const rows = await selectPage(sql, { ...member, after: after ?? 0, upTo: head.seq });
+  const rows = await selectPage(sql, { after: after ?? 0, upTo: head.seq, ...member });
   const page = rows.slice(0, PULL_PAGE_SIZE);
   const more = rows.length > page.length;
   return {

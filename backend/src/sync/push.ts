@@ -4,7 +4,7 @@ import type { WritableType } from "@date-record/core/records/fields";
 import { describeIssues, idSchema, instantSchema } from "@date-record/core/scalars";
 import { z } from "zod";
 
-import { isWriteConflict } from "../db/database";
+import { isWriteConflict, type Database, type Transaction } from "../db/database";
 import { statement } from "../db/statement";
 import type { Member } from "../http/auth";
 import { notPaired } from "../http/refusal";
@@ -23,6 +23,21 @@ export const pushSchema = z.object({
   changes: z.array(z.looseObject({ changeId: z.guid("Expected a UUID.") })),
 });
 type Push = z.output<typeof pushSchema>;
+type SentChange = Push["changes"][number];
+type Outcome = Omit<ChangeResult, "changeId">;
+
+/** One request's changes. `sentAt` is on the device's clock and `arrival` on the server's. */
+interface Delivery {
+  member: Member;
+  changes: SentChange[];
+  sentAt: number;
+  arrival: number;
+}
+
+interface Applied {
+  results: ChangeResult[];
+  tx: Transaction;
+}
 
 export const changeSchema = z.object({
   op: z.enum(["put", "delete"]),
@@ -71,49 +86,55 @@ async function applyChange(edit: Edit, change: z.output<typeof changeSchema>): P
   return record.id;
 }
 
+async function decide(
+  journal: Journal,
+  { member, sentAt, arrival }: Delivery,
+  sent: SentChange,
+): Promise<Outcome> {
+  try {
+    const { data: change, error } = changeSchema.safeParse(sent);
+    if (error) throw new Rejection("invalid", describeIssues(error));
+    // Only the age of an edit is taken from the device, so a wrong clock cancels out.
+    const time = Math.max(0, arrival - Math.max(0, sentAt - Date.parse(change.editedAt)));
+    return { status: "applied", id: await applyChange({ journal, member, time }, change) };
+  } catch (error) {
+    if (!(error instanceof Rejection)) throw error;
+    const id = idSchema.safeParse(sent.id).data ?? "";
+    return { status: "rejected", id, error: { code: error.code, message: error.message } };
+  }
+}
+
+/** A change that was decided before gets its first result again. */
+async function applyAll(journal: Journal, delivery: Delivery): Promise<Applied> {
+  const { tx, coupleId } = journal;
+  const { userId } = delivery.member;
+  const results: ChangeResult[] = [];
+  for (const sent of delivery.changes) {
+    const key = { coupleId, userId, changeId: sent.changeId.toLowerCase() };
+    const [earlier] = await selectResult(tx.sql, key);
+    const outcome = earlier
+      ? (JSON.parse(earlier.result) as Outcome)
+      : await decide(journal, delivery, sent);
+    if (!earlier) await insertResult(tx.sql, { result: JSON.stringify(outcome), ...key });
+    results.push({ changeId: sent.changeId, ...outcome });
+  }
+  return { results, tx };
+}
+
+const deliver = (db: Database, delivery: Delivery): Promise<Applied> =>
+  writeJournal(db, delivery.member, (journal) => applyAll(journal, delivery));
+
 /** Applies a device's queued changes in order, and answers once they are durable. */
 export async function pushChanges(
   { db, photoFolder }: Services,
   member: Member,
-  push: Push,
+  { coupleId, sentAt, changes }: Push,
 ): Promise<ChangeResult[]> {
-  if (push.coupleId !== member.coupleId) throw notPaired();
-  const arrival = Date.now();
-  // Only the age of an edit is taken from the device, so a wrong clock cancels out.
-  const timeOf = (editedAt: string): number =>
-    Math.max(0, arrival - Math.max(0, Date.parse(push.sentAt) - Date.parse(editedAt)));
-
-  const applyAll = async (journal: Journal) => {
-    async function decide(sent: Push["changes"][number]): Promise<Omit<ChangeResult, "changeId">> {
-      try {
-        const { data: change, error } = changeSchema.safeParse(sent);
-        if (error) throw new Rejection("invalid", describeIssues(error));
-        const edit = { journal, member, time: timeOf(change.editedAt) };
-        return { status: "applied", id: await applyChange(edit, change) };
-      } catch (error) {
-        if (!(error instanceof Rejection)) throw error;
-        const id = idSchema.safeParse(sent.id).data ?? "";
-        return { status: "rejected", id, error: { code: error.code, message: error.message } };
-      }
-    }
-
-    const { tx } = journal;
-    const results: ChangeResult[] = [];
-    for (const sent of push.changes) {
-      const { changeId } = sent;
-      const key = { ...member, changeId: changeId.toLowerCase() };
-      const [earlier] = await selectResult(tx.sql, key);
-      const result = earlier ? (JSON.parse(earlier.result) as ChangeResult) : await decide(sent);
-      if (!earlier) await insertResult(tx.sql, { ...key, result: JSON.stringify(result) });
-      results.push({ changeId, ...result });
-    }
-    return { results, tx };
-  };
-
-  const attempt = () => writeJournal(db, member, applyAll);
+  if (coupleId !== member.coupleId) throw notPaired();
+  const delivery = { member, changes, sentAt: Date.parse(sentAt), arrival: Date.now() };
   // Another couple, under its own lock, may have just taken one of these ids. A second try sees it.
-  const { results, tx } = await attempt().catch((error: unknown) =>
-    isWriteConflict(error) ? attempt() : Promise.reject(error),
+  const { results, tx } = await deliver(db, delivery).catch((error: unknown) =>
+    isWriteConflict(error) ? deliver(db, delivery) : Promise.reject(error),
   );
   if (tx.erasedContent) await photoFolder.erasePending();
   return results;
