@@ -45,8 +45,7 @@ export function standIn() {
 }
 
 /** The app's real store on a device held in memory. */
-export async function startPhone(url) {
-  const hardware = memoryDevice(url);
+export async function startPhone(url, hardware = memoryDevice(url)) {
   const phone = {
     ...hardware,
     journal: createJournal(hardware.device),
