@@ -3,9 +3,10 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(__dirname);
 const serverAddress = process.env.EXPO_PUBLIC_API_URL;
 
-// These settings are compiled into cached modules, so new values need a new cache.
+// These settings, and the map view's absolute path, are compiled into cached modules. The cache is
+// shared by every checkout on a machine, so new values or another folder need their own.
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
-config.cacheVersion = `${config.cacheVersion}:${JSON.stringify(settings.sort())}`;
+config.cacheVersion = JSON.stringify([config.cacheVersion, __dirname, settings.sort()]);
 
 // Tiles are copied, never imported, and there are too many to watch.
 config.resolver.blockList = [
