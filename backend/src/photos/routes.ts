@@ -33,6 +33,8 @@ export async function photoRoutes(app: Api, services: Services): Promise<void> {
 
   app.post("/photos", async (request) => {
     request.raw.setTimeout(GIVE_UP_ON_SILENCE_MS);
+    // After that the silence is the server's own, while the photo waits for its turn.
+    request.raw.once("end", () => request.raw.setTimeout(0));
     try {
       const { id, fields } = await uploadPhoto(
         services,

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import * as files from "node:fs/promises";
+import { IncomingMessage } from "node:http";
 import path from "node:path";
+import { setTimeout as pause } from "node:timers/promises";
 
-import { afterEach, expect, test, vi } from "vitest";
+import { afterEach, expect, onTestFinished, test, vi } from "vitest";
 
 import { newCouple, outcome } from "../support/client";
 import { beginUpload, filesOf, photoFiles, picture, upload } from "../support/photos";
@@ -102,6 +104,21 @@ test("an upload that takes an hour is not taken for an abandoned one", async () 
     await ana.get("/me");
   }
   expect(await sending.finish()).toBe(200);
+});
+
+test("a silent sender is cut off, but not one who is waiting for the server", async () => {
+  const { ana, slot } = await setUp();
+  const patience = vi.spyOn(IncomingMessage.prototype, "setTimeout");
+  onTestFinished(() => patience.mockRestore());
+  patience.mockImplementation(function (ms) {
+    this.socket.setTimeout(Math.min(ms, 1500));
+    return this;
+  });
+  const silent = await beginUpload(ana, slot, await picture().jpeg().toBuffer());
+  expect(await silent.status).toBe("cut off");
+
+  onCall("rename", 0, (...args) => pause(2000).then(() => real.rename(...args)));
+  expect(outcome(await upload(ana, slot))).toBe("200");
 });
 
 test("the quota is each couple's own, holds in a race, spares repeats and frees up", async () => {
