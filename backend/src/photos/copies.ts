@@ -2,7 +2,7 @@ import { PHOTO_LIMITS } from "@date-record/core/limits";
 import pLimit from "p-limit";
 import sharp, { type Metadata, type Sharp } from "sharp";
 
-import { decodeApart, type Job } from "./decodeApart";
+import { decodeApart, type Decoded, type Job } from "./decodeApart";
 import { damagedImage, decodingBytes } from "./inspect";
 import { whenThereIsRoom } from "./turns";
 
@@ -15,8 +15,10 @@ export interface Copies {
 }
 
 const LONG_SIDE = { full: 2560, thumb: 480 };
-/** Most of what a PNG's decoding took stays with the process, so a larger one gets its own. */
-const LIGHT_PNG_BYTES = 30_000_000;
+const FULL_ENCODING = { quality: 85 };
+const ALL_BUT_LOSSLESS = { quality: 100, chromaSubsampling: "4:4:4", optimiseCoding: false };
+/** Much of what a decoding took stays with the process, so a larger photo gets its own. */
+const SMALL = { pixels: 2_000_000, decodingBytes: 10_000_000 };
 
 // Many cameras write harmless oddities that the default, "warning", refuses.
 const READING = {
@@ -37,13 +39,25 @@ const shrunk = (image: Sharp, side: number): Sharp =>
     .resize(side, side, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" });
 
-/** sharp converts to sRGB and writes no metadata unless asked to. */
-async function copiesOf(source: string | Buffer): Promise<Pick<Copies, "full" | "thumb">> {
-  const full = await shrunk(sharp(source, READING), LONG_SIDE.full)
-    .jpeg({ quality: 85 })
+// sharp converts to sRGB and writes no metadata unless asked to.
+async function withThumb({ width, height, jpeg: full }: Decoded): Promise<Copies> {
+  const thumb = await shrunk(sharp(full), LONG_SIDE.thumb).jpeg().toBuffer();
+  return { width, height, full, thumb };
+}
+
+async function shrunkHere(path: string, image: Metadata): Promise<Decoded> {
+  const jpeg = await shrunk(sharp(path, READING), LONG_SIDE.full)
+    .jpeg(FULL_ENCODING)
     .toBuffer()
     .catch(() => Promise.reject(damagedImage()));
-  return { full, thumb: await shrunk(sharp(full), LONG_SIDE.thumb).jpeg().toBuffer() };
+  return { ...image.autoOrient, jpeg };
+}
+
+async function shrunkApart(source: Job["source"], job: Partial<Job> = {}): Promise<Decoded> {
+  const usual = { options: READING, longSide: LONG_SIDE.full, encoding: FULL_ENCODING };
+  const decoded = await decodeApart({ source, ...usual, ...job });
+  if (!decoded) throw damagedImage();
+  return decoded;
 }
 
 /** Labels a JPEG's pixels with a colour profile. sharp can convert to one, but not assign one. */
@@ -55,27 +69,23 @@ function withProfile(jpeg: Buffer, profile: Buffer | undefined): Buffer {
   return Buffer.concat([jpeg.subarray(0, 2), header, profile, jpeg.subarray(2)]);
 }
 
-async function copiesMadeApart(job: Omit<Job, "longSide">, profile?: Buffer): Promise<Copies> {
-  const decoded = await decodeApart({ ...job, longSide: LONG_SIDE.full });
-  if (!decoded) throw damagedImage();
-  const { width, height, jpeg } = decoded;
-  return { width, height, ...(await copiesOf(withProfile(jpeg, profile))) };
-}
-
-function copiesOfHeic(path: string, { pagePrimary = 0, icc }: Metadata): Promise<Copies> {
-  const options = { limitInputPixels: PHOTO_LIMITS.heicPixels };
+async function shrunkHeic(path: string, { pagePrimary = 0, icc }: Metadata): Promise<Decoded> {
+  const decoded = await shrunkApart(path, {
+    heicPage: pagePrimary,
+    options: { limitInputPixels: PHOTO_LIMITS.heicPixels },
+    encoding: ALL_BUT_LOSSLESS,
+  });
   // An iPhone's pixels are Display P3, which looks dull when taken for sRGB.
-  return copiesMadeApart({ path, heicPage: pagePrimary, options }, icc);
+  const { jpeg } = await shrunkApart(withProfile(decoded.jpeg, icc));
+  return { ...decoded, jpeg };
 }
 
 /** Upright JPEG copies without metadata. Photos that need much memory take turns. */
 export function makeCopies(path: string, image: Metadata): Promise<Copies> {
   const bytes = decodingBytes(image);
-  if (image.format === "heif") {
-    return oneHeicAtATime(() => whenThereIsRoom(bytes, () => copiesOfHeic(path, image)));
-  }
-  if (image.format === "png" && bytes > LIGHT_PNG_BYTES) {
-    return whenThereIsRoom(bytes, () => copiesMadeApart({ path, options: READING }));
-  }
-  return whenThereIsRoom(bytes, async () => ({ ...image.autoOrient, ...(await copiesOf(path)) }));
+  const inTurn = (shrink: () => Promise<Decoded>): Promise<Copies> =>
+    whenThereIsRoom(bytes, () => shrink().then(withThumb));
+  if (image.format === "heif") return oneHeicAtATime(() => inTurn(() => shrunkHeic(path, image)));
+  const isSmall = image.width * image.height <= SMALL.pixels && bytes <= SMALL.decodingBytes;
+  return inTurn(() => (isSmall ? shrunkHere(path, image) : shrunkApart(path)));
 }

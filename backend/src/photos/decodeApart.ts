@@ -1,23 +1,25 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
 
-import type { SharpOptions } from "sharp";
+import type { JpegOptions, SharpOptions } from "sharp";
 
 import { Refusal } from "../http/refusal";
 
 export interface Job {
-  path: string;
+  /** A path, or the bytes of anything but a HEIC file. */
+  source: string | Buffer;
   /** Which image of a HEIC file. Left out for any other kind. */
   heicPage?: number;
   options: SharpOptions;
   longSide: number;
+  encoding: JpegOptions;
 }
 
 export interface Decoded {
   /** The size before shrinking. */
   width: number;
   height: number;
-  /** Upright and all but lossless. A HEIC's is still in the file's own colour space. */
+  /** Upright and in sRGB, but for a HEIC's, which is still in the file's own colour space. */
   jpeg: Buffer;
 }
 
@@ -30,7 +32,7 @@ const WASM_PAGE_BYTES = 65_536;
  * its memory stays with the allocator long after its work has ended.
  */
 export async function decodeApart(job: Job): Promise<Decoded | null> {
-  const worker = fork(new URL("./decodeWorker.js", import.meta.url), [JSON.stringify(job)], {
+  const worker = fork(new URL("./decodeWorker.js", import.meta.url), [], {
     execArgv: [`--wasm-max-mem-pages=${Math.floor((DECODER_MEGABYTES * 1e6) / WASM_PAGE_BYTES)}`],
     serialization: "advanced",
     // The decoder prints its complaints about damaged files to standard output.
@@ -38,6 +40,8 @@ export async function decodeApart(job: Job): Promise<Decoded | null> {
   });
   const replies: { image: Decoded | null; ranOutOfMemory?: boolean }[] = [];
   worker.on("message", (reply: (typeof replies)[number]) => replies.push(reply));
+  // A worker that is gone before it hears is reported below.
+  worker.send(job, () => {});
   const [code, signal] = await once(worker, "close");
   if (!replies[0]) throw new Error(`The decoder ended with ${signal ?? code}.`);
   const { image, ranOutOfMemory } = replies[0];

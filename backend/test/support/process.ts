@@ -9,7 +9,7 @@ import { onTestFinished } from "vitest";
 
 const MAIN = fileURLToPath(new URL("../../src/main.ts", import.meta.url));
 
-/** The server as one file, which starts in a fifth of the time. It cannot decode HEIC. */
+/** The server as one file, which starts in a fifth of the time. It takes only small photos. */
 export async function bundledServer() {
   // Where the packages that are left out can be found.
   const outfile = fileURLToPath(
