@@ -9,7 +9,7 @@ import { requireSession } from "./http/auth";
 import { answerError } from "./http/errors";
 import { loggerOptions } from "./http/logging";
 import { parseOrRefuse } from "./http/refusal";
-import { SECURITY_HEADERS } from "./http/securityHeaders";
+import { securityHeadersFor } from "./http/securityHeaders";
 import { serveWebApp } from "./http/webApp";
 import { liveRoutes } from "./live/routes";
 import { merged } from "./merged";
@@ -49,8 +49,8 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     done(null, merged(payload, { serverTime: new Date().toISOString() }));
   });
 
-  app.addHook("onRequest", (_request, reply, done) => {
-    reply.headers(SECURITY_HEADERS);
+  app.addHook("onRequest", (request, reply, done) => {
+    reply.headers(securityHeadersFor(request.method));
     done();
   });
   await app.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });

@@ -41,6 +41,16 @@ test("the API works without the web app, which is served once it is there", asyn
   expect(policy).not.toContain("upgrade-insecure-requests");
 });
 
+test("a write's reply can be neither sniffed, framed nor run", async () => {
+  const { headers } = await new Client(await serverForTest()).post("/sync");
+  expect(Object.fromEntries(headers)).toMatchObject({
+    "content-security-policy": "default-src 'none';frame-ancestors 'none'",
+    "cross-origin-resource-policy": "same-origin",
+    "strict-transport-security": expect.stringContaining("max-age="),
+    "x-content-type-options": "nosniff",
+  });
+});
+
 test("an in-memory server writes no database file", async () => {
   const server = await serverForTest({}, { inMemory: true });
   const [ana, ben] = await newCouple(server);

@@ -19,5 +19,17 @@ function helmetHeaders(): OutgoingHttpHeaders {
   return { ...response.getHeaders() };
 }
 
-/** The same for every reply, so Helmet is asked once. */
-export const SECURITY_HEADERS = helmetHeaders();
+const FOR_PAGES = helmetHeaders();
+
+/** Forbids everything, which leaves Helmet's other headers nothing to govern. */
+const FOR_DATA = {
+  "content-security-policy": "default-src 'none';frame-ancestors 'none'",
+  "cross-origin-resource-policy": FOR_PAGES["cross-origin-resource-policy"],
+  "strict-transport-security": FOR_PAGES["strict-transport-security"],
+  "x-content-type-options": FOR_PAGES["x-content-type-options"],
+};
+
+/** Both sets are made once. A write is only ever answered with JSON, and gets the short one. */
+export function securityHeadersFor(method: string): OutgoingHttpHeaders {
+  return method === "GET" || method === "HEAD" ? FOR_PAGES : FOR_DATA;
+}
