@@ -32,8 +32,10 @@ function withPins(shown: Shown, pins: readonly Pin[]): Shown {
 /** The map's pins, left as they are while another screen covers it. */
 export function useMapPins(): MapPins {
   const space = useSpace();
-  // Deferred, so that the tab shows before a changed journal is clustered again.
-  const isShowing = useDeferredValue(useIsFocused());
+  const isFocused = useIsFocused();
+  // Deferred, so that the tab shows before a changed journal is clustered again. Leaving is not,
+  // or a short absence on a busy phone would go unnoticed.
+  const isShowing = useDeferredValue(isFocused) && isFocused;
   const live = useJournalState((state) => (isShowing ? selectPins(state) : null));
   const [shown, setShown] = useState<Shown>(() => {
     const pins = selectPins(space.state());
