@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 import { ZodError } from "zod";
 
 import { messageOf } from "@/api/errors";
@@ -40,17 +40,19 @@ export function useSubmit(): Submit {
   async function run(task: () => Promise<unknown>): Promise<boolean> {
     if (isRunning.current) return false;
     isRunning.current = true;
-    setIsBusy(true);
+    // As transitions: most saves end, and their form closes, before a redraw would be seen.
+    startTransition(() => setIsBusy(true));
     setOutcome(FINE);
     try {
       await task();
+      startTransition(() => setIsBusy(false));
       return true;
     } catch (error) {
       setOutcome(outcomeOf(error));
+      setIsBusy(false);
       return false;
     } finally {
       isRunning.current = false;
-      setIsBusy(false);
     }
   }
 

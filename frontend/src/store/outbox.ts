@@ -27,6 +27,8 @@ export interface Outbox {
   revise(revision: Revision, settled?: string[]): Promise<void>;
 }
 
+type Tidy = () => Promise<void>;
+
 const isEmpty = (batch: Batch): boolean => batch.changes.length + batch.uploads.length === 0;
 
 function reviseItems<Item>(items: Item[], revise?: (item: Item) => Item | null): Item[] {
@@ -54,7 +56,8 @@ export function createOutbox(scope: Scope, serial: Serial, firstOrder: number): 
   const { owner, device } = scope;
   let nextOrder = firstOrder;
 
-  async function store(before: Batch[], after: Batch[], draft?: string): Promise<void> {
+  /** Resolves once it is all durable, with the tidying that is left to do. */
+  async function store(before: Batch[], after: Batch[], draft?: string): Promise<Tidy> {
     const untouched = new Set(before);
     const touched = after.filter((batch) => !untouched.has(batch));
     const entries = touched.map((batch): [string, string] => [
@@ -65,12 +68,14 @@ export function createOutbox(scope: Scope, serial: Serial, firstOrder: number): 
     if (draft) entries.push([draftKey(owner, draft), SPENT]);
     await device.storage.write(entries);
 
-    const spent = touched.filter(isEmpty).map((batch) => batchKey(owner, batch.order));
-    await device.storage.remove(draft ? [...spent, draftKey(owner, draft)] : spent).catch(ignore);
-    const stillQueued = new Set(photoIds(after));
-    for (const id of photoIds(before).filter((id) => !stillQueued.has(id))) {
-      await device.files.remove(unsentPhotoPath(owner, id)).catch(ignore);
-    }
+    return async () => {
+      const spent = touched.filter(isEmpty).map((batch) => batchKey(owner, batch.order));
+      await device.storage.remove(draft ? [...spent, draftKey(owner, draft)] : spent).catch(ignore);
+      const stillQueued = new Set(photoIds(after));
+      for (const id of photoIds(before).filter((id) => !stillQueued.has(id))) {
+        await device.files.remove(unsentPhotoPath(owner, id)).catch(ignore);
+      }
+    };
   }
 
   /** On iOS a failed write can land in part, such as the draft's erasure without the save. */
@@ -84,13 +89,13 @@ export function createOutbox(scope: Scope, serial: Serial, firstOrder: number): 
     scope.dispatch(batchesChanged({ batches: batches.filter((b) => !isEmpty(b)), settled }));
 
   return {
-    add: (addition) =>
-      serial(async () => {
+    async add(addition) {
+      const saving = serial(async () => {
         const before = scope.state().work.batches;
         const { changes, uploads, draft } = addition;
         const after = before.map((batch) => reviseBatch(batch, addition));
         after.push({ order: nextOrder, changes, uploads });
-        await store(before, after, draft).catch(async (cause: unknown) => {
+        const tidy = await store(before, after, draft).catch(async (cause: unknown) => {
           await undoSave(draft).catch(ignore);
           throw new Error("Couldn't save on this device. Free some space and try again.", {
             cause,
@@ -99,13 +104,18 @@ export function createOutbox(scope: Scope, serial: Serial, firstOrder: number): 
         nextOrder += 1;
         show(after);
         if (draft) scope.dispatch(draftChanged({ key: draft, value: null }));
-      }),
+        return tidy;
+      });
+      // Next in line, so that no new draft can come between; the screen needn't wait for it.
+      void serial(() => saving.then((tidy) => tidy(), ignore));
+      await saving;
+    },
     revise: (revision, settled) =>
       serial(async () => {
         const before = scope.state().work.batches;
         const after = before.map((batch) => reviseBatch(batch, revision));
         if (!settled && after.every((batch, index) => batch === before[index])) return;
-        await store(before, after).catch(ignore);
+        await store(before, after).then((tidy) => tidy(), ignore);
         show(after, settled);
       }),
   };
