@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 
 import type { Memory } from "@date-record/core/records/types";
 
@@ -23,6 +23,8 @@ export function MemoryDetail({ memory }: Props): ReactElement {
   const { placeName, photos, questions, isMine } = parts;
   const partnerName = useJournalState(selectPartnerName);
   const hasAnswered = questions.some(({ mine }) => mine?.answer.trim());
+  // Photos push the answers to the screen's foot or past it, so they can come a frame later.
+  const showsAnswers = useDeferredValue(true, photos.length === 0);
   const edit = (): void => router.push(`/memory/${memory.id}/edit`);
 
   return (
@@ -49,10 +51,11 @@ export function MemoryDetail({ memory }: Props): ReactElement {
           {memory.text.trim()}
         </Txt>
       )}
-      {questions.map((question) => (
-        <AnswerPair key={question.questionKey} question={question} partnerName={partnerName} />
-      ))}
-      {isMine && <DeleteMemoryButton memory={memory} />}
+      {showsAnswers &&
+        questions.map((question) => (
+          <AnswerPair key={question.questionKey} question={question} partnerName={partnerName} />
+        ))}
+      {showsAnswers && isMine && <DeleteMemoryButton memory={memory} />}
     </Screen>
   );
 }

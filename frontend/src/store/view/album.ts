@@ -5,7 +5,7 @@ import type { Memory, Photo } from "@date-record/core/records/types";
 import type { JournalState } from "../state/store";
 import { selectMemories, selectPhotosOf } from "./memories";
 import { selectCouple } from "./people";
-import { selectCached, selectRecord, selectTable } from "./tables";
+import { selectCached, selectRecord } from "./tables";
 
 const MEMORIES_PER_ROW = 2;
 
@@ -32,16 +32,9 @@ export const selectAlbumRows = createSelector([selectMemories], (memories) => {
   return rows;
 });
 
-const selectPhotoTable = (state: JournalState) => selectTable(state, "photo");
-
-const selectPhotographedIds = createSelector(
-  [selectPhotoTable],
-  (photos) => new Set([...photos.values()].map((photo) => photo.memoryId)),
-);
-
-const selectNewestPhotographed = createSelector(
-  [selectMemories, selectPhotographedIds],
-  (memories, photographed) => memories.find(({ id }) => photographed.has(id)),
+const selectNewestPhoto = createSelector(
+  [selectMemories, selectPhotosOf.lookup],
+  (memories, photosOf) => photosOf(memories.find(({ id }) => photosOf(id)[0])?.id ?? "")[0],
 );
 
 /** Undefined when none was chosen, or the chosen photo or its memory has been deleted. */
@@ -52,17 +45,12 @@ export function selectChosenCover(state: JournalState): Photo | undefined {
 
 /** The chosen cover, else the first photo of the newest memory that has one. */
 export function selectCover(state: JournalState): Photo | undefined {
-  const newestId = selectNewestPhotographed(state)?.id ?? "";
-  return selectChosenCover(state) ?? selectPhotosOf(state, newestId)[0];
+  return selectChosenCover(state) ?? selectNewestPhoto(state);
 }
 
 /** Photos in album order. One that the server doesn't hold yet can't be the cover. */
 export const selectCoverChoices = createSelector(
-  [selectMemories, selectPhotoTable, (state: JournalState) => selectCached(state, "photo")],
-  (memories, photos, uploaded) => {
-    const ranks = new Map(memories.map(({ id }, rank) => [id, rank]));
-    return [...photos.values()]
-      .filter(({ id, memoryId }) => uploaded.has(id) && ranks.has(memoryId))
-      .sort((a, b) => ranks.get(a.memoryId)! - ranks.get(b.memoryId)! || a.position - b.position);
-  },
+  [selectMemories, selectPhotosOf.lookup, (state: JournalState) => selectCached(state, "photo")],
+  (memories, photosOf, uploaded) =>
+    memories.flatMap(({ id }) => photosOf(id).filter((photo) => uploaded.has(photo.id))),
 );

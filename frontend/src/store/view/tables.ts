@@ -63,13 +63,21 @@ export function selectRecord<T extends CachedType>(
   return id ? selectTable(state, type).get(state.cache.aliases[id] ?? id) : undefined;
 }
 
+type Lookup<T extends CachedType> = (key: string) => readonly RecordsByType[T][];
+
+export interface Grouped<T extends CachedType> {
+  (state: JournalState, key: string): readonly RecordsByType[T][];
+  /** For a selector that reads many groups. It stays the same until the table changes. */
+  lookup: Selector<Lookup<T>>;
+}
+
 /** Builds a selector for the records that share a key, such as a memory's photos. */
 export function groupedBy<T extends CachedType>(
   type: T,
   keyOf: (record: RecordsByType[T]) => string | null,
   compare?: (a: RecordsByType[T], b: RecordsByType[T]) => number,
-): (state: JournalState, key: string) => readonly RecordsByType[T][] {
-  const groupsOf = lruMemoize((table: Table<T>) => {
+): Grouped<T> {
+  const lookupIn = lruMemoize((table: Table<T>): Lookup<T> => {
     const groups = new Map<string | null, RecordsByType[T][]>();
     table.forEach((record) => {
       const key = keyOf(record);
@@ -77,8 +85,17 @@ export function groupedBy<T extends CachedType>(
       if (group) group.push(record);
       else groups.set(key, [record]);
     });
-    if (compare) groups.forEach((group) => group.sort(compare));
-    return groups;
+    // A screen shows a few groups out of thousands, so each is sorted when first asked for.
+    const sorted = new Set<string>();
+    return (key) => {
+      const group = groups.get(key);
+      if (group && compare && !sorted.has(key)) {
+        group.sort(compare);
+        sorted.add(key);
+      }
+      return group ?? NONE;
+    };
   });
-  return (state, key) => groupsOf(selectTable(state, type)).get(key) ?? NONE;
+  const lookup = (state: JournalState): Lookup<T> => lookupIn(selectTable(state, type));
+  return Object.assign((state: JournalState, key: string) => lookup(state)(key), { lookup });
 }
