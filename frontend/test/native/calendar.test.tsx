@@ -102,7 +102,7 @@ test("an edit sends only what was changed, and keeps what the partner changed me
   await ben.put("entry", { title: "Ramen" }, arranged);
   await sync();
   await press("Save");
-  await screen.findByRole("tab", { name: "Calendar" });
+  await screen.findByRole("heading", { name: "Ramen" });
   await sync();
 
   const span = { start: "2031-05-20", end: "2031-05-20", allDay: true };
