@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
-import { useState, type ReactElement } from "react";
+import { use, useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import type { PhotoSize } from "@/api/routes";
 import { Icon } from "@/components/ui/Icon";
+import { Unseen } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { usePhotoUri } from "@/hooks/usePhotoUri";
 import { colors, space } from "@/theme/tokens";
@@ -31,7 +32,9 @@ export function PhotoView({
   onSize,
   style,
 }: Props): ReactElement {
-  const { uri, isUnavailable } = usePhotoUri(photoId, size);
+  // Full sizes are fetched anew after each launch, so not for a tab that may stay shut.
+  const isWanted = !use(Unseen) || size !== "full";
+  const { uri, isUnavailable } = usePhotoUri(isWanted ? photoId : null, size);
   // Most browsers can't draw a HEIC; the server's JPEG replaces it after the upload.
   const [undrawable, setUndrawable] = useState<string | null>(null);
   const hasNoPreview = uri !== null && uri === undrawable;

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from "react";
 
-import { Unseen } from "@/components/ui/Entrance";
+import { Unseen } from "@/components/ui/layout";
 import { useJournalState } from "@/hooks/useJournal";
 import { selectHasLoaded } from "@/store/view/people";
 

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, type ReactElement, type ReactNode } from "react";
+import { use, useEffect, type ReactElement, type ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -10,6 +10,8 @@ import Animated, {
 
 import { motion, space } from "@/theme/tokens";
 
+import { Unseen } from "./layout";
+
 type Props = {
   children: ReactNode;
   /** Place among its siblings; each arrives a little after the one before. */
@@ -19,9 +21,6 @@ type Props = {
 
 /** Later siblings arrive together, so the end of a long list never waits. */
 const LAST_STAGGERED = 6;
-
-/** True inside a screen that was built ahead and has yet to be opened. */
-export const Unseen = createContext(false);
 
 export function Entrance({ children, order = 0, style }: Props): ReactElement {
   const arrived = useSharedValue(useReducedMotion() ? 1 : 0);

@@ -7,6 +7,9 @@ import { size, space } from "@/theme/tokens";
 /** Set by the tab layout: tells a screen that the bar covers its foot, and what to show under its title. */
 export const TabFrame = createContext<{ notices: ReactNode } | null>(null);
 
+/** True inside a screen that was built ahead and has yet to be opened. */
+export const Unseen = createContext(false);
+
 /** How much of the screen's foot the home bar and any tab bar cover. */
 export function useCoveredFoot(): number {
   const { bottom } = useSafeAreaInsets();
