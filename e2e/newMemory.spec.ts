@@ -5,6 +5,7 @@ import { cafeNode } from "../backend/test/support/osmExtract";
 import { realData } from "../backend/test/support/realData";
 import { movedTo, picture } from "../frontend/test/support/pictures";
 import { BRISA } from "../frontend/test/support/sampleMemory";
+import { deviceContents } from "./support/deviceContents";
 import { expect, tab, test } from "./support/fixtures";
 import {
   addPhotos,
@@ -46,7 +47,8 @@ test("check 3: a photo taken beside a cafe suggests it, with its distance", asyn
   await page.getByRole("radio", { name: "4 stars" }).click();
   await page.getByLabel("The story").fill("Rain on the window.");
 
-  // A reload is a killed app.
+  // A reload is a killed app. The draft is written a moment after the keystroke.
+  await expect.poll(async () => (await deviceContents(page)).text).toContain("Rain on the window.");
   await page.reload();
   await expect(page.getByLabel("The story")).toHaveValue("Rain on the window.");
   await button(page, "Back").click();
