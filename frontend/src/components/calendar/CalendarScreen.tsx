@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { monthStart } from "@date-record/core/time";
@@ -22,7 +22,7 @@ import { formatDate } from "@/utils/format";
 import { EntryRow } from "./EntryRow";
 import { MonthGrid } from "./MonthGrid";
 
-export function CalendarScreen(): ReactElement {
+export const CalendarScreen = memo(function CalendarScreen(): ReactElement {
   const { today, zone } = useToday();
   const [selected, select] = useSelectedDay(today);
   const first = monthStart(selected);
@@ -72,7 +72,7 @@ export function CalendarScreen(): ReactElement {
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter },

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from "expo-router";
-import { useMemo, useState, type ReactElement } from "react";
+import { memo, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { PlaceSheet } from "@/components/places/PlaceSheet";
@@ -19,7 +19,7 @@ import { MapLegend } from "./MapLegend";
 import { PlaceMap } from "./PlaceMap";
 import { SameSpotSheet } from "./SameSpotSheet";
 
-export function MapScreen(): ReactElement {
+export const MapScreen = memo(function MapScreen(): ReactElement {
   const { pins, focus, showAll, keepView } = useMapPins();
   // The first pull comes in pages, and the map would jump with each.
   const isLoading = useJournalState((state) => !selectHasLoaded(state) && state.link === "online");
@@ -67,7 +67,7 @@ export function MapScreen(): ReactElement {
       )}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   map: { flex: 1, borderTopWidth: 1, borderTopColor: colors.line.hairline },

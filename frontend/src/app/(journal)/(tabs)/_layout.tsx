@@ -24,6 +24,7 @@ function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return { title, tabBarIcon: ({ color }) => <Icon name={icon} color={color} /> };
 }
 
+// Their routes are memoised, since the router redraws them all on a return to any one.
 const TABS = {
   index: tab("Map", "map"),
   album: tab("Album", "album"),

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { AlbumList } from "@/components/album/AlbumList";
 import { FloatingPlus } from "@/components/ui/FloatingPlus";
@@ -9,7 +9,7 @@ import { useJournalState } from "@/hooks/useJournal";
 import { useRefresh } from "@/hooks/useRefresh";
 import { selectAlbumRows } from "@/store/view/album";
 
-export default function AlbumRoute(): ReactElement {
+export default memo(function AlbumRoute(): ReactElement {
   const rows = useJournalState(selectAlbumRows);
   const { isRefreshing, refresh } = useRefresh();
   return (
@@ -28,4 +28,4 @@ export default function AlbumRoute(): ReactElement {
       <AlbumList rows={rows} isRefreshing={isRefreshing} onRefresh={refresh} />
     </Screen>
   );
-}
+});

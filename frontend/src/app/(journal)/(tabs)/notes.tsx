@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { NoteList } from "@/components/notes/NoteList";
@@ -14,7 +14,7 @@ const SIDES = [
   { value: "mine", label: "Hidden by me" },
 ] as const;
 
-export default function NotesRoute(): ReactElement {
+export default memo(function NotesRoute(): ReactElement {
   const [side, setSide] = useState<NoteSide>("forMe");
 
   function hide(): void {
@@ -35,7 +35,7 @@ export default function NotesRoute(): ReactElement {
       <NoteList side={side} onHide={hide} />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sides: { paddingHorizontal: space.gutter, paddingBottom: space.sm },

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { AccountCard } from "@/components/settings/AccountCard";
 import { LeavingCard } from "@/components/settings/LeavingCard";
@@ -10,7 +10,7 @@ import { Entrance } from "@/components/ui/Entrance";
 import { Screen } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
 
-export default function SettingsRoute(): ReactElement {
+export default memo(function SettingsRoute(): ReactElement {
   return (
     <Screen title="Settings">
       <PermissionBanner />
@@ -30,4 +30,4 @@ export default function SettingsRoute(): ReactElement {
       </Txt>
     </Screen>
   );
-}
+});
