@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { expect, tab, test } from "./support/fixtures";
+import { button, expect, tab, test } from "./support/fixtures";
 
 // Lisbon is an hour ahead of UTC in May.
 const at = (day: number, time: string) => new Date(`2031-05-${day}T${time}:00+01:00`);
@@ -12,8 +12,6 @@ const DINNER = {
   allDay: false,
 };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 const day = (page: Page, name: string) =>
   page.getByRole("radio", { name: new RegExp(`\\b${name}`) });
 const heading = (page: Page, name: string) => page.getByRole("heading", { name, exact: true });

@@ -2,8 +2,8 @@ import { sampleMemory } from "../frontend/test/support/sampleMemory";
 import { signUpUser } from "../frontend/test/support/apiUser";
 import { WORDS } from "../frontend/test/support/noteScene";
 import { deviceContents } from "./support/deviceContents";
-import { expect, PHONE, signIn, tab, test } from "./support/fixtures";
-import { button, hideWithPhoto, notePhoto, shown } from "./support/notes";
+import { button, expect, PHONE, signIn, tab, test } from "./support/fixtures";
+import { hideWithPhoto, notePhoto, shown } from "./support/notes";
 
 const DAY = 86_400_000;
 const UNSENT = "Never sent";

@@ -3,9 +3,9 @@ import sharp from "sharp";
 import { distanceM } from "../core/src/geo";
 import { picture } from "../frontend/test/support/pictures";
 import { BRISA, sampleMemory } from "../frontend/test/support/sampleMemory";
-import { expect, tab, test } from "./support/fixtures";
+import { button, expect, tab, test } from "./support/fixtures";
 import { atRest, mapOf, pin, pins, sheet } from "./support/map";
-import { beginMemory, button, finishMemory, jpegFile } from "./support/memories";
+import { beginMemory, finishMemory, jpegFile } from "./support/memories";
 
 const place = (name, lat, lon, category = "park") => ({ name, category, lat, lon });
 

@@ -1,7 +1,7 @@
 import { picture } from "../frontend/test/support/pictures";
 import { BRISA, ORDER, sampleMemory } from "../frontend/test/support/sampleMemory";
-import { expect, tab, test } from "./support/fixtures";
-import { addPhotos, button, drawnWidth, jpegFile, tile } from "./support/memories";
+import { button, expect, tab, test } from "./support/fixtures";
+import { addPhotos, drawnWidth, jpegFile, tile } from "./support/memories";
 
 async function openMemory(page, placeName = BRISA.name) {
   await tab(page, "Album").click();

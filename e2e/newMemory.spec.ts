@@ -6,11 +6,10 @@ import { realData } from "../backend/test/support/realData";
 import { movedTo, picture } from "../frontend/test/support/pictures";
 import { BRISA } from "../frontend/test/support/sampleMemory";
 import { deviceContents } from "./support/deviceContents";
-import { expect, tab, test } from "./support/fixtures";
+import { button, expect, tab, test } from "./support/fixtures";
 import {
   addPhotos,
   beginMemory,
-  button,
   drawnWidth,
   finishMemory,
   importPlaces,

@@ -1,7 +1,6 @@
 import { hideAtCafe, WORDS } from "../frontend/test/support/noteScene";
-import { expect, tab, test } from "./support/fixtures";
+import { button, expect, tab, test } from "./support/fixtures";
 import {
-  button,
   expectPhotoDrawn,
   hideWithPhoto,
   LOCATED,

@@ -1,9 +1,8 @@
 import { addCafe, openOnSite, SPOT, WORDS } from "../frontend/test/support/noteScene";
-import { expect, test } from "./support/fixtures";
+import { button, expect, test } from "./support/fixtures";
 import {
   attachPhoto,
   beginNote,
-  button,
   expectPhotoDrawn,
   LOCATED,
   notePhoto,

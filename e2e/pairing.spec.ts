@@ -1,12 +1,11 @@
 import type { Page } from "@playwright/test";
 
 import { PASSWORD, signUpUser } from "../frontend/test/support/apiUser";
-import { expect, signIn, tab, test } from "./support/fixtures";
+import { button, expect, signIn, tab, test } from "./support/fixtures";
 
 const EMPTY_MAP = "No places yet — record your first date.";
 const HOUR_MS = 60 * 60 * 1000;
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const shownCode = (page: Page) => page.getByTestId("pair-code").innerText();
 
 async function signUp(page: Page, email: string, password = PASSWORD) {

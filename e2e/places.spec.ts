@@ -1,7 +1,6 @@
 import { BRISA, sampleMemory } from "../frontend/test/support/sampleMemory";
-import { expect, test } from "./support/fixtures";
+import { button, expect, test } from "./support/fixtures";
 import { pin, pins, sheet } from "./support/map";
-import { button } from "./support/memories";
 
 async function openSheet(page, name = BRISA.name) {
   await pin(page, name).click();

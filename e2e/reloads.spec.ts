@@ -1,6 +1,6 @@
 import { sampleMemory } from "../frontend/test/support/sampleMemory";
-import { expect, test } from "./support/fixtures";
-import { button, shown } from "./support/notes";
+import { button, expect, test } from "./support/fixtures";
+import { shown } from "./support/notes";
 
 test("an edit saved after a reload lands on its record, as it does without one", async ({
   couple: { ana },

@@ -1,5 +1,5 @@
-import { expect, tab, test } from "./support/fixtures";
-import { button, shown } from "./support/notes";
+import { button, expect, tab, test } from "./support/fixtures";
+import { shown } from "./support/notes";
 
 test("profile dates and a toggle, changed offline, reach the partner and can be cleared", async ({
   couple: { ana, ben },

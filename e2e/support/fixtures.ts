@@ -18,6 +18,9 @@ export async function signIn(page: Page, { email, password }) {
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
 }
 
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+
 export const tab = (page: Page, name: string) => page.getByRole("tab", { name });
 
 interface Fixtures {

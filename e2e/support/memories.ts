@@ -3,9 +3,7 @@ import { join } from "node:path";
 import type { Locator, Page } from "@playwright/test";
 
 import { writeExtract } from "../../backend/test/support/osmExtract";
-import { expect } from "./fixtures";
-
-export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+import { button, expect } from "./fixtures";
 
 export const tile = (page: Page, placeName: string) => page.getByRole("link", { name: placeName });
 

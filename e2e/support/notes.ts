@@ -3,12 +3,9 @@ import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 
 import { hideAtCafe, southOfSpot } from "../../frontend/test/support/noteScene";
-import { expect, tab } from "./fixtures";
+import { button, expect, tab } from "./fixtures";
 
 export const LOCATED = { permissions: ["geolocation"], geolocation: southOfSpot(800) };
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 
 /** Text on the screen in front: those behind it stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) =>

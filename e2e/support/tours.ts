@@ -4,11 +4,11 @@ import type { Page } from "@playwright/test";
 import { signUpUser } from "../../frontend/test/support/apiUser";
 import { picture } from "../../frontend/test/support/pictures";
 import { BRISA } from "../../frontend/test/support/sampleMemory";
-import { expect, signIn, tab } from "./fixtures";
+import { button, expect, signIn, tab } from "./fixtures";
 import { fillJournal, LONG_NAME } from "./fullJournal";
 import { atRest, pin } from "./map";
 import { addPhotos, jpegFile, suggestions, tile } from "./memories";
-import { button, LOCATED, shown, standAt } from "./notes";
+import { LOCATED, shown, standAt } from "./notes";
 
 export interface Inspector {
   /** Runs before the app loads. */
