@@ -88,6 +88,22 @@ if (isPostgres) {
     expect(rows).toEqual([{ journal_mode: "wal", synchronous: 2, secure_delete: 1 }]);
   });
 
+  test("a write is committed although every turn brings another", async () => {
+    const { db, add, ids } = await scratchDatabase();
+    let isCommitted = false;
+    const writes = [db.write((tx) => add(tx, "first")).then(() => (isCommitted = true))];
+    async function addEveryTurn(name) {
+      for (let turn = 0; !isCommitted && turn < 1000; turn += 1) {
+        writes.push(db.write((tx) => add(tx, `${name} ${turn}`)));
+        await nextTurn();
+      }
+    }
+    await Promise.all(["a", "b"].map(addEveryTurn));
+    expect(writes.length).toBeLessThan(100);
+    await Promise.all(writes);
+    expect(await ids()).toHaveLength(writes.length);
+  });
+
   test("on a full disk only what was stored is acknowledged, and writing resumes", async () => {
     const { db, add, ids } = await scratchDatabase();
     const limitPages = (pages) => sql.raw(`pragma max_page_count = ${pages}`).execute(db.read);

@@ -20,7 +20,18 @@ export interface Transaction {
   readonly signals: Signal[];
   /** Set when something private was deleted, so that SQLite also empties its write-ahead log. */
   erasedContent: boolean;
+  /** Set by work that touches neither `sessions` nor `accounts`, which spares `accountsVersion`. */
+  keepsAccounts: boolean;
 }
+
+export const newTransaction = (dialect: Dialect, sql: Sql, stamp: string): Transaction => ({
+  dialect,
+  sql,
+  stamp,
+  signals: [],
+  erasedContent: false,
+  keepsAccounts: false,
+});
 
 export interface Database {
   readonly dialect: Dialect;
@@ -31,6 +42,11 @@ export interface Database {
    * meanwhile, so slow steps such as hashing or decoding belong outside.
    */
   write<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  /**
+   * For a request as it arrives: a number that has changed if any process may have changed a
+   * session or an account before that request was sent. Null where only a query can tell.
+   */
+  accountsVersion(): number | null;
   listen(listener: SignalListener): Promise<void>;
   close(): Promise<void>;
 }

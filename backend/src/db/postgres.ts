@@ -3,7 +3,7 @@ import type { Socket } from "node:net";
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 
-import { newStamp, type Database, type Sql, type Transaction } from "./database";
+import { newStamp, newTransaction, type Database, type Sql } from "./database";
 import { migrate } from "./migrate";
 import { listenForSignals, SIGNAL_CHANNEL } from "./postgresSignals";
 
@@ -56,14 +56,8 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     read,
     write: (work) =>
       read.transaction().execute(async (trx) => {
-        const tx: Transaction = {
-          dialect: "postgres",
-          sql: trx,
-          // PostgreSQL can be restored, or fail over, while this server keeps running.
-          stamp: newStamp(),
-          signals: [],
-          erasedContent: false,
-        };
+        // PostgreSQL can be restored, or fail over, while this server keeps running.
+        const tx = newTransaction("postgres", trx, newStamp());
         const value = await work(tx);
         if (tx.signals.length > 0) {
           const payloads = tx.signals.map((signal) => JSON.stringify(signal));
@@ -72,6 +66,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
         }
         return value;
       }),
+    accountsVersion: () => null,
     async listen(listener) {
       subscriptions.push(await listenForSignals(connection, listener));
     },

@@ -5,6 +5,7 @@ import { Kysely } from "kysely";
 
 import {
   newStamp,
+  newTransaction,
   type Database,
   type SignalListener,
   type Sql,
@@ -14,6 +15,7 @@ import { migrate } from "./migrate";
 import { cachingRunner, sqliteDialect, type RunQuery, type RunQuerySoon } from "./sqliteDialect";
 
 const BUSY_TIMEOUT_MS = 10_000;
+const ENOUGH_FOR_A_COMMIT = 64;
 const OTHER_PROCESS_POLL_MS = 500;
 
 interface Job {
@@ -22,7 +24,7 @@ interface Job {
   reject(error: unknown): void;
 }
 
-/** One connection. The writes of one event-loop turn share a commit, and so one disk flush. */
+/** One connection. Writes that arrive together share a commit, and so one disk flush. */
 class SqliteDatabase implements Database {
   readonly dialect = "sqlite";
   readonly read: Sql;
@@ -35,6 +37,8 @@ class SqliteDatabase implements Database {
   private openBatch: Promise<void> | null = null;
   private draining: Promise<void> | null = null;
   private poll?: NodeJS.Timeout;
+  private ownAccountWrites = 0;
+  private othersWritesThisTurn: number | null = null;
 
   constructor(private readonly handle: BetterSqlite.Database) {
     this.run = cachingRunner(handle);
@@ -51,14 +55,21 @@ class SqliteDatabase implements Database {
     });
   }
 
+  accountsVersion(): number {
+    // Asked once a turn: all the requests of a turn had begun to arrive before the first was read.
+    if (this.othersWritesThisTurn === null) {
+      this.othersWritesThisTurn = this.othersWrites();
+      setImmediate(() => (this.othersWritesThisTurn = null));
+    }
+    return this.ownAccountWrites + this.othersWritesThisTurn;
+  }
+
   async listen(listener: SignalListener): Promise<void> {
     this.listeners.push(listener);
-    // SQLite carries no messages between processes, but it does tell when another has written.
-    const dataVersion = (): unknown => this.handle.pragma("data_version", { simple: true });
-    let seen = dataVersion();
+    let seen = this.othersWrites();
     this.poll ??= setInterval(() => {
       try {
-        const version = dataVersion();
+        const version = this.othersWrites();
         if (version !== seen) this.listeners.forEach((tell) => tell({ kind: "missed" }));
         seen = version;
       } catch {
@@ -73,9 +84,15 @@ class SqliteDatabase implements Database {
     this.handle.close();
   }
 
+  /** SQLite carries no messages between processes, but this grows when another has written. */
+  private othersWrites(): number {
+    const query = { sql: "pragma data_version", parameters: [] };
+    return this.run<{ data_version: number }>(query).rows[0]!.data_version;
+  }
+
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      await nextTurn();
+      await this.gather();
       const jobs = this.waiting;
       this.waiting = [];
       this.openBatch = this.commitTogether(jobs);
@@ -85,19 +102,22 @@ class SqliteDatabase implements Database {
     this.draining = null;
   }
 
+  /** Waits for as long as each turn brings more writes. A lone one waits a single turn. */
+  private async gather(): Promise<void> {
+    let count: number;
+    do {
+      count = this.waiting.length;
+      await nextTurn();
+    } while (this.waiting.length > count && this.waiting.length < ENOUGH_FOR_A_COMMIT);
+  }
+
   private async commitTogether(jobs: Job[]): Promise<void> {
     const kept: Transaction[] = [];
     const replies: (() => void)[] = [];
     try {
       this.exec("begin immediate");
       for (const job of jobs) {
-        const tx: Transaction = {
-          dialect: this.dialect,
-          sql: this.writer,
-          stamp: this.stamp,
-          signals: [],
-          erasedContent: false,
-        };
+        const tx = newTransaction(this.dialect, this.writer, this.stamp);
         this.exec("savepoint job");
         try {
           const value = await job.work(tx);
@@ -117,6 +137,7 @@ class SqliteDatabase implements Database {
       for (const job of jobs) job.reject(error);
       return;
     }
+    if (kept.some((tx) => !tx.keepsAccounts)) this.ownAccountWrites += 1;
     if (kept.some((tx) => tx.erasedContent)) this.emptyLog();
     for (const reply of replies) reply();
     for (const signal of kept.flatMap((tx) => tx.signals)) {
@@ -146,8 +167,8 @@ export async function openSqlite(file: string): Promise<Database> {
   handle.pragma("journal_mode = wal");
   // In WAL mode the default does not flush on commit.
   handle.pragma("synchronous = full");
-  // The log is folded in at 16 MB, not 4: an index page that many commits touch is copied once.
-  handle.pragma("wal_autocheckpoint = 4000");
+  // The log is folded in at 48 MB, not 4: an index page that many commits touch is copied once.
+  handle.pragma("wal_autocheckpoint = 12000");
   handle.pragma("secure_delete = on");
   handle.pragma("foreign_keys = on");
   // Savepoint journals would otherwise spill private text into temporary files.

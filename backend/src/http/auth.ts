@@ -1,6 +1,7 @@
-import type { FastifyRequest } from "fastify";
+import type { FastifyRequest, onRequestHookHandler } from "fastify";
 
-import { findSession, type Session } from "../accounts/sessions";
+import { KnownSessions } from "../accounts/knownSessions";
+import type { Session } from "../accounts/sessions";
 import type { Database } from "../db/database";
 import { notPaired, notSignedIn } from "./refusal";
 
@@ -14,12 +15,18 @@ declare module "fastify" {
 export type Member = Session & { coupleId: string };
 
 /** An `onRequest` hook, so that a stranger's body is never read. */
-export function requireSession(db: Database): (request: FastifyRequest) => Promise<void> {
-  return async (request) => {
+export function requireSession(db: Database): onRequestHookHandler {
+  const sessions = new KnownSessions(db);
+  return (request, _reply, done) => {
+    function admit(session: Session | null): void {
+      if (!session) return done(notSignedIn());
+      request.session = session;
+      done();
+    }
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-    const session = token && (await findSession(db.read, token));
-    if (!session) throw notSignedIn();
-    request.session = session;
+    const found = token ? sessions.find(token) : null;
+    if (found instanceof Promise) found.then(admit, done);
+    else admit(found);
   };
 }
 

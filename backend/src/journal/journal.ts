@@ -103,7 +103,10 @@ export class Journal {
   }
 }
 
-/** A member's write transaction. It is refused if the couple has parted since the request began. */
+/**
+ * A member's write transaction, for records and never for sessions or accounts. It is refused if
+ * the couple has parted since the request began.
+ */
 export function writeJournal<T>(
   db: Database,
   member: Pick<Member, "coupleId">,
@@ -112,6 +115,7 @@ export function writeJournal<T>(
   return db.write((tx) =>
     Journal.edit(tx, member.coupleId, (journal) => {
       if (!journal.isActive) throw notPaired();
+      tx.keepsAccounts = true;
       return work(journal);
     }),
   );
