@@ -1,5 +1,6 @@
 import { DESCRIPTIONS, isWritableType } from "@date-record/core/records/descriptions";
 import type { Fields } from "@date-record/core/records/fields";
+import type { OwnUser } from "@date-record/core/records/types";
 
 import type { Sql } from "../db/database";
 import type { RecordRow, StoredType } from "../db/schema";
@@ -28,6 +29,8 @@ export interface StoredRecord {
   fields: Fields;
   clocks: Clocks;
 }
+
+type Profile = Pick<OwnUser, "nickname" | "notifPrefs">;
 
 export type NewRecord = Pick<StoredRecord, "id" | "type" | "authorId" | "fields"> &
   Partial<StoredRecord>;
@@ -106,6 +109,9 @@ const changeableColumns = (row: RecordRow) => ({
 const selectById = statement((sql, { id }: { id: string }) =>
   sql.selectFrom("records").selectAll().where("id", "=", id),
 );
+const selectFields = statement((sql, { id }: { id: string }) =>
+  sql.selectFrom("records").select("fields").where("id", "=", id),
+);
 const selectByParent = statement((sql, { id }: { id: string }) =>
   sql.selectFrom("records").selectAll().where("parent_id", "=", id),
 );
@@ -122,6 +128,12 @@ const updateRow = statement((sql, row: RecordRow) =>
 export async function findRecord(sql: Sql, id: string): Promise<StoredRecord | null> {
   const [row] = await selectById(sql, { id });
   return row ? fromRow(row) : null;
+}
+
+/** A user's own fields, without the cost of the whole record. */
+export async function profileOf(sql: Sql, userId: string): Promise<Profile> {
+  const [row] = await selectFields(sql, { id: userId });
+  return JSON.parse(row!.fields) as Profile;
 }
 
 /** The records, deleted ones aside, that refer to this one. */

@@ -2,7 +2,7 @@ import type { Fields } from "@date-record/core/records/fields";
 import { UNNAMED_SPOT, type NotificationKind } from "@date-record/core/records/types";
 
 import type { Journal } from "../journal/journal";
-import type { StoredRecord } from "../journal/records";
+import { profileOf, type StoredRecord } from "../journal/records";
 import { journalNotifier } from "./journalNotifier";
 
 // A notification outlives its subject and shows on a lock screen, so it quotes no note or comment.
@@ -21,7 +21,7 @@ export async function announce(
   kind: NotificationKind,
   subject: Pick<StoredRecord, "id" | "fields">,
 ): Promise<void> {
-  const { nickname } = (await journal.find(actorId))!.fields;
+  const { nickname } = await profileOf(journal.tx.sql, actorId);
   await journalNotifier(journal).send(journal.partnerOf(actorId), kind, {
     subjectId: subject.id,
     text: `${nickname} ${DEEDS[kind](subject.fields)}`,

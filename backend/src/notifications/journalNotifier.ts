@@ -5,6 +5,7 @@ import type { NotifPrefs } from "@date-record/core/records/fields";
 import type { NotificationKind } from "@date-record/core/records/types";
 
 import type { Journal } from "../journal/journal";
+import { profileOf } from "../journal/records";
 
 const TOGGLE_FOR: Record<NotificationKind, keyof NotifPrefs> = {
   entry_added: "calendarChanges",
@@ -13,14 +14,20 @@ const TOGGLE_FOR: Record<NotificationKind, keyof NotifPrefs> = {
   note_opened: "notes",
 };
 
+/** A version 7 UUID. Such ids share the last page of the index, where random ones each write one. */
+function timeOrderedId(): string {
+  const time = Date.now().toString(16).padStart(12, "0");
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
 /** The server's part of `Notifier`: a record for one user, committed with its cause. */
 export function journalNotifier(journal: Journal): Pick<Notifier, "send"> {
   return {
     async send(userId, kind, payload) {
-      const prefs = (await journal.find(userId))!.fields.notifPrefs as NotifPrefs;
-      if (!prefs[TOGGLE_FOR[kind]]) return;
+      const { notifPrefs } = await profileOf(journal.tx.sql, userId);
+      if (!notifPrefs[TOGGLE_FOR[kind]]) return;
       await journal.add({
-        id: randomUUID(),
+        id: timeOrderedId(),
         type: "notification",
         authorId: null,
         audienceId: userId,
