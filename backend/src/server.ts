@@ -1,3 +1,6 @@
+// First, because only schemas that are built after it are compiled to plain functions.
+import "zod/compile";
+
 import type { AddressInfo } from "node:net";
 
 import { buildApp } from "./app";

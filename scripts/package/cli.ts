@@ -1,4 +1,7 @@
 #!/usr/bin/env node
+// First, as in the server: the commands below already build some of its schemas.
+import "zod/compile";
+
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
