@@ -22,6 +22,10 @@ function splitGroup(type: WritableType, fields: Fields): FieldProblem | null {
     : null;
 }
 
+export function problemsIn(error: z.ZodError): FieldProblem[] {
+  return error.issues.map(({ path, message }) => ({ field: path.join("."), message }));
+}
+
 /** Checks a change's fields and gives them back cleaned. Forms and the server share it. */
 export function validateFields(
   type: WritableType,
@@ -29,13 +33,7 @@ export function validateFields(
   input: unknown,
 ): Validation {
   const parsed = schemaFor(type, mode).safeParse(input);
-  if (!parsed.success) {
-    const problems = parsed.error.issues.map(({ path, message }) => ({
-      field: path.join("."),
-      message,
-    }));
-    return { ok: false, problems };
-  }
+  if (!parsed.success) return { ok: false, problems: problemsIn(parsed.error) };
   const problem = splitGroup(type, parsed.data) ?? DESCRIPTIONS[type].check?.(parsed.data);
   return problem ? { ok: false, problems: [problem] } : { ok: true, fields: parsed.data };
 }

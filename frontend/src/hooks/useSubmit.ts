@@ -1,5 +1,7 @@
-import { startTransition, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { ZodError } from "zod";
+
+import { problemsIn } from "@date-record/core/records/validate";
 
 import { messageOf } from "@/api/errors";
 import { InvalidFields } from "@/store/edits";
@@ -18,11 +20,13 @@ export interface Submit extends Outcome {
 }
 
 const FINE: Outcome = { error: null, fieldErrors: {} };
+/** Most saves end sooner, and redrawing their form for a spinner would only hold them up. */
+const BUSY_AFTER_MS = 100;
 
 function outcomeOf(error: unknown): Outcome {
   const problems =
     error instanceof ZodError
-      ? error.issues.map(({ path, message }) => ({ field: path.join("."), message }))
+      ? problemsIn(error)
       : error instanceof InvalidFields && error.problems;
   if (!problems) return { ...FINE, error: messageOf(error) };
   const fieldErrors: Record<string, string> = {};
@@ -40,18 +44,17 @@ export function useSubmit(): Submit {
   async function run(task: () => Promise<unknown>): Promise<boolean> {
     if (isRunning.current) return false;
     isRunning.current = true;
-    // As transitions: most saves end, and their form closes, before a redraw would be seen.
-    startTransition(() => setIsBusy(true));
+    const spinner = setTimeout(() => setIsBusy(true), BUSY_AFTER_MS);
     setOutcome(FINE);
     try {
       await task();
-      startTransition(() => setIsBusy(false));
       return true;
     } catch (error) {
       setOutcome(outcomeOf(error));
-      setIsBusy(false);
       return false;
     } finally {
+      clearTimeout(spinner);
+      setIsBusy(false);
       isRunning.current = false;
     }
   }
