@@ -113,3 +113,31 @@ test("a long album draws only what is in view, under another screen too, and kee
   }
   expect(await page.getByRole("link", { includeHidden: true }).count()).toBeLessThan(30);
 });
+
+test("tabs, links, buttons and choices answer Enter and the space bar, and show a press", async ({
+  couple: { ana },
+  openPhone,
+}) => {
+  await sampleMemory(ana);
+  const page = await openPhone(ana);
+  await tab(page, "Album").press("Enter");
+  for (const [key, stars] of [
+    ["Enter", "2 stars"],
+    ["Space", "4 stars"],
+  ]) {
+    await tile(page, BRISA.name).press(key);
+    await page.getByRole("link", { name: "See place" }).press(key);
+    await page.getByRole("radio", { name: stars }).press(key);
+    await expect(page.getByRole("radio", { name: stars })).toBeChecked();
+    await button(page, "Back").press(key);
+    await expect(page).toHaveURL(/\/memory\//);
+    await button(page, "Back").press(key);
+    await expect(page).toHaveURL("/album");
+  }
+
+  await tab(page, "Notes").hover();
+  await page.mouse.down();
+  await expect(tab(page, "Notes")).toHaveCSS("scale", "0.96");
+  await page.mouse.up();
+  await expect(tab(page, "Notes")).toHaveCSS("scale", "none");
+});

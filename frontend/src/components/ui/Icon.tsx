@@ -1,32 +1,17 @@
 import { memo, type ReactElement } from "react";
-import { View, type ColorValue } from "react-native";
+import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { iconPaths, type IconName } from "@/theme/iconPaths";
-import { colors } from "@/theme/tokens";
+import { ICON_BOX, ICON_SIZE, pathOf, type IconProps } from "./iconProps";
 
-export type { IconName };
-
-type Props = { name: IconName; size?: number; color?: ColorValue; filled?: boolean };
+export type { IconName } from "@/theme/iconPaths";
 
 /** Decorative: the control or text beside it carries the label. */
-export const Icon = memo(function Icon({
-  name,
-  size = 24,
-  color = colors.text.main,
-  filled,
-}: Props): ReactElement {
+export const Icon = memo(function Icon({ size = ICON_SIZE, ...look }: IconProps): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={iconPaths[name]}
-          stroke={color}
-          strokeWidth={1.8}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          fill={filled ? color : "none"}
-        />
+      <Svg width={size} height={size} viewBox={ICON_BOX}>
+        <Path {...pathOf(look)} />
       </Svg>
     </View>
   );

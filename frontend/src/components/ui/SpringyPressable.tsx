@@ -1,0 +1,37 @@
+import { useEffect, type ReactElement } from "react";
+import { Pressable } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from "react-native-reanimated";
+
+import { motion } from "@/theme/tokens";
+
+import type { PressProps } from "./pressProps";
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+export function SpringyPressable({ style, ...rest }: PressProps): ReactElement {
+  const depth = useSharedValue(0);
+  const shrink = useReducedMotion() ? 0 : 1 - motion.pressedScale;
+  const pressedStyle = useAnimatedStyle(() => ({
+    opacity: 1 - depth.get() * (1 - motion.pressedOpacity),
+    transform: [{ scale: 1 - depth.get() * shrink }],
+  }));
+
+  // Hiding stops the spring midway, which would leave the control pressed when it shows again.
+  useEffect(() => {
+    depth.set(0);
+  }, [depth]);
+
+  return (
+    <AnimatedPressable
+      {...rest}
+      onPressIn={() => depth.set(withSpring(1, motion.spring))}
+      onPressOut={() => depth.set(withSpring(0, motion.spring))}
+      style={[style, pressedStyle]}
+    />
+  );
+}
