@@ -1,8 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
-import { stackOptions } from "@/components/shell/navigation";
-import { inScene } from "@/components/shell/Scene";
+import { stackLook } from "@/components/shell/navigation";
 import { useNotifications } from "@/hooks/useNotifications";
 
 /** A screen opened by a link or a reload still has the tabs behind it. */
@@ -10,5 +9,5 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function JournalLayout(): ReactElement {
   useNotifications();
-  return <Stack screenOptions={stackOptions} screenLayout={inScene} />;
+  return <Stack {...stackLook} />;
 }

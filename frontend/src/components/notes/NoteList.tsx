@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, type ReactElement } from "react";
+import { memo, useCallback, useMemo, type ReactElement } from "react";
 import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
@@ -19,6 +19,7 @@ import { SealedEnvelope } from "./SealedEnvelope";
 
 type Props = { side: NoteSide; onHide: () => void };
 
+const keyOf = (row: NoteRow): string => row.key;
 const show = (id: string) => (): void => router.navigate(`/note/${id}`);
 
 function rowOf(row: NoteRow, side: NoteSide): ReactElement {
@@ -70,7 +71,13 @@ export function NoteList({ side, onHide }: Props): ReactElement {
   const rows = useNoteRows(side);
   const partner = useJournalState(selectPartnerName);
   const hasLoaded = useJournalState(selectHasLoaded);
-  const clear = { paddingBottom: useListClearance() };
+  const paddingBottom = useListClearance();
+  // Steady props, or the list would redraw each time its tab is opened or left.
+  const clear = useMemo(() => ({ paddingBottom }), [paddingBottom]);
+  const renderRow = useCallback(
+    ({ item }: { item: NoteRow }) => <Row row={item} side={side} />,
+    [side],
+  );
 
   if (rows.length === 0) {
     const empty =
@@ -99,9 +106,9 @@ export function NoteList({ side, onHide }: Props): ReactElement {
       key={side}
       data={rows}
       windowSize={5}
-      keyExtractor={(row) => row.key}
+      keyExtractor={keyOf}
       contentContainerStyle={clear}
-      renderItem={({ item }) => <Row row={item} side={side} />}
+      renderItem={renderRow}
     />
   );
 }

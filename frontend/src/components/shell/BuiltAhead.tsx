@@ -5,7 +5,10 @@ import { Unseen } from "@/components/ui/layout";
 import { useJournalState } from "@/hooks/useJournal";
 import { selectHasLoaded } from "@/store/view/people";
 
-type Props = { children: ReactNode; /** Tabs are built one after another. */ turn: number };
+type Props = {
+  children: ReactNode;
+  /** Tabs are built one after another, from 1. With 0, not until opened. */ turn: number;
+};
 
 const TURN_MS = 300;
 
@@ -20,7 +23,7 @@ export function BuiltAhead({ children, turn }: Props): ReactElement {
   if (isFocused && !wasOpened) setWasOpened(true);
 
   useEffect(() => {
-    if (!hasLoaded || wasOpened) return;
+    if (!hasLoaded || wasOpened || turn === 0) return;
     const timer = setTimeout(() => startTransition(() => setIsDue(true)), turn * TURN_MS);
     return () => clearTimeout(timer);
   }, [hasLoaded, wasOpened, turn]);

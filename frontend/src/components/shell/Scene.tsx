@@ -1,6 +1,5 @@
 import { useIsFocused } from "expo-router";
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
-import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { Provider } from "react-redux";
 
 import { useJournal } from "@/hooks/useJournal";
@@ -16,15 +15,5 @@ export function Scene({ children }: Props): ReactElement {
 
   useLayoutEffect(() => store.setResting(isCovered), [store, isCovered]);
 
-  const content = <Provider store={store}>{children}</Provider>;
-  if (Platform.OS !== "web") return content;
-  return <View style={[styles.scene, isCovered && styles.covered]}>{content}</View>;
+  return <Provider store={store}>{children}</Provider>;
 }
-
-export const inScene = ({ children }: Props): ReactElement => <Scene>{children}</Scene>;
-
-const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  // Out of sight and of the keyboard's reach, but it keeps its size and layout, as on a phone.
-  covered: { contentVisibility: "hidden" } as ViewStyle,
-});

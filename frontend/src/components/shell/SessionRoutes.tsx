@@ -5,8 +5,7 @@ import { useEffect, type ReactElement } from "react";
 import { useJournalState } from "@/hooks/useJournal";
 
 import { BlockedNotice } from "./BlockedNotice";
-import { stackOptions } from "./navigation";
-import { inScene } from "./Scene";
+import { stackLook } from "./navigation";
 
 /** Offers only the routes that the session allows; any other address leads to the first of them. */
 export function SessionRoutes(): ReactElement | null {
@@ -22,7 +21,7 @@ export function SessionRoutes(): ReactElement | null {
   if (phase === "blocked") return <BlockedNotice obstacle={session.obstacle} />;
 
   return (
-    <Stack screenOptions={stackOptions} screenLayout={inScene}>
+    <Stack {...stackLook}>
       <Stack.Protected guard={phase === "paired"}>
         <Stack.Screen name="(journal)" />
       </Stack.Protected>

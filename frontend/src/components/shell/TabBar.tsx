@@ -2,15 +2,17 @@ import { BlurView } from "expo-blur";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useSteadyCallback } from "@/hooks/useSteadyCallback";
 import { colors, size, space } from "@/theme/tokens";
 
 import { TabButton } from "./TabButton";
 
-type Props = BottomTabBarProps;
+type Props = Omit<BottomTabBarProps, "insets">;
 
-export function TabBar({ state, descriptors, navigation, insets }: Props): ReactElement {
+export function TabBar({ state, descriptors, navigation }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
   const open = useSteadyCallback((index: number) => {
     const { key, name } = state.routes[index]!;
     const event = navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });

@@ -23,14 +23,15 @@ type Props = {
 const LAST_STAGGERED = 6;
 
 export function Entrance({ children, order = 0, style }: Props): ReactElement {
-  const arrived = useSharedValue(useReducedMotion() ? 1 : 0);
+  // What was built ahead is in place by the time its tab opens.
   const isUnseen = use(Unseen);
+  const arrived = useSharedValue(useReducedMotion() || isUnseen ? 1 : 0);
 
   useEffect(() => {
-    if (isUnseen) return;
+    if (arrived.get() === 1) return;
     const delay = Math.min(order, LAST_STAGGERED) * motion.staggerMs;
     arrived.set(withDelay(delay, withTiming(1, { duration: motion.entranceMs })));
-  }, [arrived, order, isUnseen]);
+  }, [arrived, order]);
 
   const arriving = useAnimatedStyle(() => ({
     opacity: arrived.get(),

@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { Portal } from "@gorhom/portal";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,7 +15,7 @@ type Props = {
   /** Must set `open` to false: a swipe has already moved the sheet away. */
   onClose: () => void;
   closeLabel?: string;
-  /** Drawn at the app's root: it sees the store and `useConfirm`, but not its route's context. */
+  /** Drawn at a phone's root: it sees the store and `useConfirm`, but not its route's context. */
   children: ReactNode;
 };
 
@@ -31,37 +30,35 @@ export function Sheet({
   if (!open) return null;
 
   return (
-    <Portal>
-      <SheetLayer label={title} onDismiss={onClose}>
-        <BottomSheet
-          enablePanDownToClose
-          onClose={onClose}
-          topInset={top + space.xxl}
-          // By default the sheet is one "adjustable" element, which hides the controls in it.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={Grip}
-          style={styles.sheet}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
-              <View style={styles.head}>
-                <View style={styles.side}>
-                  <Button kind="link" label={closeLabel} onPress={onClose} />
-                </View>
-                <Txt variant="strong" heading={2} centered style={styles.title}>
-                  {title}
-                </Txt>
-                <View style={styles.side} />
+    <SheetLayer label={title} onDismiss={onClose}>
+      <BottomSheet
+        enablePanDownToClose
+        onClose={onClose}
+        topInset={top + space.xxl}
+        // By default the sheet is one "adjustable" element, which hides the controls in it.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={Grip}
+        style={styles.sheet}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
+            <View style={styles.head}>
+              <View style={styles.side}>
+                <Button kind="link" label={closeLabel} onPress={onClose} />
               </View>
-              {children}
+              <Txt variant="strong" heading={2} centered style={styles.title}>
+                {title}
+              </Txt>
+              <View style={styles.side} />
             </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </SheetLayer>
-    </Portal>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetLayer>
   );
 }
 

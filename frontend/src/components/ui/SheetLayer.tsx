@@ -1,3 +1,4 @@
+import { Portal } from "@gorhom/portal";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import {
   BackHandler,
@@ -49,14 +50,16 @@ export function SheetLayer({ label, onDismiss, children }: Props): ReactElement 
     );
   }
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      aria-modal
-      onAccessibilityEscape={onDismiss}
-      style={styles.scrim}
-    >
-      {content}
-    </KeyboardAvoidingView>
+    <Portal>
+      <KeyboardAvoidingView
+        behavior="padding"
+        aria-modal
+        onAccessibilityEscape={onDismiss}
+        style={styles.scrim}
+      >
+        {content}
+      </KeyboardAvoidingView>
+    </Portal>
   );
 }
 

@@ -6,7 +6,7 @@ import type { JournalState } from "../state/store";
 import type { PhotoFacts } from "../state/work";
 import { selectMyId } from "./people";
 import { selectIsBeingDeleted, selectIsPending, selectUploadState } from "./queue";
-import { selectTable } from "./tables";
+import { selectTable, steadyResult } from "./tables";
 
 const selectNotes = (state: JournalState) => selectTable(state, "note");
 
@@ -60,10 +60,16 @@ export interface StartedNote {
   placeId: string;
 }
 
-export const selectNoteDrafts = createSelector(
+/** Stays the same while other forms are typed in. */
+const selectDraftsOfNotes = createSelector(
   [(state: JournalState) => state.work.drafts as Record<string, NoteDraft>],
-  (drafts): StartedNote[] =>
-    Object.entries(drafts)
-      .filter(([key, draft]) => key.startsWith(DRAFT_PREFIX) && !isBlank(draft))
-      .map(([key, { title }]) => ({ key, title, placeId: key.slice(DRAFT_PREFIX.length) })),
+  (drafts) =>
+    Object.fromEntries(Object.entries(drafts).filter(([key]) => key.startsWith(DRAFT_PREFIX))),
+  steadyResult,
+);
+
+export const selectNoteDrafts = createSelector([selectDraftsOfNotes], (drafts): StartedNote[] =>
+  Object.entries(drafts)
+    .filter(([, draft]) => !isBlank(draft))
+    .map(([key, { title }]) => ({ key, title, placeId: key.slice(DRAFT_PREFIX.length) })),
 );

@@ -15,8 +15,8 @@ const NO_RECORDS = new Map<string, never>();
 const NO_UPLOADS: QueuedUpload[] = [];
 const NONE: readonly never[] = [];
 
-/** Keeps the last list while its items are the same, so other types' changes recompute nothing. */
-const steadyList = {
+/** Keeps the last result while its items are the same, so other types' changes recompute nothing. */
+export const steadyResult = {
   memoize: lruMemoize,
   memoizeOptions: { resultEqualityCheck: shallowEqual },
 } as const;
@@ -26,13 +26,13 @@ export function selectCached<T extends CachedType>(state: JournalState, type: T)
   return (state.cache.tables[type] ?? NO_RECORDS) as Table<T>;
 }
 
-const selectSteadyUploads = createSelector([selectUploads], (all) => [...all], steadyList);
+const selectSteadyUploads = createSelector([selectUploads], (all) => [...all], steadyResult);
 
 function tableSelector(type: CachedType): Selector<unknown> {
   const selectChanges = createSelector(
     [selectQueuedChanges],
     (changes) => changes.filter((change) => change.type === type),
-    steadyList,
+    steadyResult,
   );
   return createSelector(
     [

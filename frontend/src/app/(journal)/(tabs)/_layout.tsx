@@ -1,6 +1,8 @@
 import { Tabs, type BottomTabNavigationOptions } from "expo-router/js-tabs";
 import type { ComponentProps, ReactElement } from "react";
+import { Platform } from "react-native";
 
+import { BrowserScenes } from "@/components/shell/BrowserScenes";
 import { BuiltAhead } from "@/components/shell/BuiltAhead";
 import { Scene } from "@/components/shell/Scene";
 import { TabBar } from "@/components/shell/TabBar";
@@ -21,7 +23,7 @@ const tabFrame = {
 };
 
 function tab(title: string, icon: IconName): BottomTabNavigationOptions {
-  return { title, tabBarIcon: ({ color }) => <Icon name={icon} color={color} /> };
+  return { title, tabBarIcon: ({ color }) => <Icon name={icon} color={color as string} /> };
 }
 
 // Their routes are memoised, since the router redraws them all on a return to any one.
@@ -33,10 +35,20 @@ const TABS = {
   settings: tab("Settings", "settings"),
 };
 
+/** The map is too heavy to build for nothing, and most launches open on it. */
+const BUILDING_ORDER = ["album", "calendar", "notes", "settings"];
+
 const inTab: ComponentProps<typeof Tabs>["screenLayout"] = ({ route, children }) => (
   <Scene>
-    <BuiltAhead turn={Object.keys(TABS).indexOf(route.name)}>{children}</BuiltAhead>
+    <BuiltAhead turn={BUILDING_ORDER.indexOf(route.name) + 1}>{children}</BuiltAhead>
   </Scene>
+);
+
+const inBrowser: ComponentProps<typeof Tabs>["layout"] = (navigator) => (
+  <>
+    <BrowserScenes {...navigator} />
+    <TabBar {...(navigator as unknown as ComponentProps<typeof TabBar>)} />
+  </>
 );
 
 export default function TabsLayout(): ReactElement {
@@ -51,9 +63,10 @@ export default function TabsLayout(): ReactElement {
       <Tabs
         screenOptions={{ headerShown: false, lazy: false }}
         screenLayout={inTab}
+        layout={Platform.OS === "web" ? inBrowser : undefined}
         tabBar={(props) => <TabBar {...props} />}
       >
-        <Tabs.Screen name="index" options={{ ...TABS.index, lazy: true }} />
+        <Tabs.Screen name="index" options={TABS.index} />
         <Tabs.Screen name="album" options={TABS.album} />
         <Tabs.Screen name="calendar" options={TABS.calendar} />
         <Tabs.Screen name="notes" options={{ ...TABS.notes, ...notesBadge }} />
