@@ -204,5 +204,9 @@ test("weeks start, and days are named, as the locale has it", async ({ couple, o
     await tab(page, "Calendar").click();
     await expect(page.getByText(weekdays)).toBeVisible();
     expect((await day(page, firstOfRow).boundingBox()).x).toBeLessThan(20);
+    const tops = await page
+      .getByRole("radio")
+      .evaluateAll((days) => days.map((day) => day.getBoundingClientRect().top));
+    expect(tops.filter((top) => top === tops[15])).toHaveLength(7);
   }
 });

@@ -28,8 +28,10 @@ export function epochAt(date: PlainDate, time: PlainTime, zone: string): number 
   return digits + Math.round((moment.tz.zone(zone)?.parse(digits) ?? 0) * MINUTE_MS);
 }
 
+const plainDateOf = (utc: Date): PlainDate => utc.toISOString().split("T")[0]!;
+
 export function addDays(date: PlainDate, days: number): PlainDate {
-  return plainDateAt(Date.parse(date) + days * DAY_MS, "UTC");
+  return plainDateOf(new Date(Date.parse(date) + days * DAY_MS));
 }
 
 export function daysBetween(from: PlainDate, to: PlainDate): number {
@@ -38,5 +40,7 @@ export function daysBetween(from: PlainDate, to: PlainDate): number {
 
 /** The first day of the month that is `months` after the one that `date` is in. */
 export function monthStart(date: PlainDate, months = 0): PlainDate {
-  return moment.utc(date).startOf("month").add(months, "months").format("YYYY-MM-DD");
+  const first = new Date(date);
+  first.setUTCMonth(first.getUTCMonth() + months, 1);
+  return plainDateOf(first);
 }

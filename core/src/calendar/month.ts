@@ -55,10 +55,7 @@ export function daysOfMonth(
   return days;
 }
 
-/** A month's days in rows of seven, with gaps before and after. In `firstDay`, Sunday is 0. */
-export function inWeeks(days: readonly Day[], firstDay: number): (Day | undefined)[][] {
-  const gap = (new Date(days[0]!.date).getUTCDay() - firstDay + 7) % 7;
-  return Array.from({ length: Math.ceil((gap + days.length) / 7) }, (_, week) =>
-    Array.from({ length: 7 }, (_, column) => days[week * 7 + column - gap]),
-  );
+/** A date's place in its week, from 0. In `firstDay`, Sunday is 0. */
+export function columnOf(date: PlainDate, firstDay: number): number {
+  return (new Date(date).getUTCDay() - firstDay + 7) % 7;
 }

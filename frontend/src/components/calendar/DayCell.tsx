@@ -1,11 +1,14 @@
 import { memo, type ReactElement } from "react";
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { PlainDate } from "@date-record/core/scalars";
 
-import { feelTap } from "@/services/haptics";
-import { colors, motion, radius, size, typeScale } from "@/theme/tokens";
+import { Press } from "@/components/ui/Press";
+import { size } from "@/theme/tokens";
 import { formatCount, formatDate } from "@/utils/format";
+
+import { DayMarks } from "./DayMarks";
+import { DayNumber } from "./DayNumber";
 
 type Props = {
   date: PlainDate;
@@ -17,9 +20,8 @@ type Props = {
   onSelect: (date: PlainDate) => void;
 };
 
-const DISC = 34;
-const RING = 1;
-const DOT = 5;
+/** A hair under a seventh, so that rounding never pushes a week's last day to the next row. */
+export const COLUMN_PERCENT = 14.28;
 
 function spoken({ date, isToday, myEntries, theirEntries, specialDays }: Props): string {
   const counted = (count: number, one: string, many: string): string | false =>
@@ -33,66 +35,29 @@ function spoken({ date, isToday, myEntries, theirEntries, specialDays }: Props):
   return parts.filter(Boolean).join(", ");
 }
 
-// Not a `Press`: setting up a month's worth of springs would slow every turn of the page.
 export const DayCell = memo(function DayCell(props: Props): ReactElement {
-  const { date, isToday, isSelected, onSelect } = props;
-  const dots = [
-    props.specialDays > 0 && styles.special,
-    props.myEntries > 0 && styles.mine,
-    props.theirEntries > 0 && styles.theirs,
-  ].filter(Boolean);
+  const { date, isToday, isSelected, myEntries, theirEntries, specialDays, onSelect } = props;
   return (
-    <Pressable
+    <Press
+      still
       role="radio"
       aria-checked={isSelected}
       aria-label={spoken(props)}
-      onPress={() => {
-        feelTap();
-        onSelect(date);
-      }}
-      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
+      onPress={() => onSelect(date)}
+      style={styles.cell}
     >
-      <Text
-        maxFontSizeMultiplier={1.4}
-        style={[styles.disc, isToday && styles.today, isSelected && styles.selected]}
-      >
-        {formatCount(Number(date.slice(8)))}
-      </Text>
-      {dots.length > 0 && (
-        <View style={styles.dots}>
-          {dots.map((fill, index) => (
-            <View key={index} testID="dot" style={[styles.dot, fill]} />
-          ))}
-        </View>
+      <DayNumber day={Number(date.slice(8))} isToday={isToday} isSelected={isSelected} />
+      {myEntries + theirEntries + specialDays > 0 && (
+        <DayMarks
+          isSpecial={specialDays > 0}
+          hasMine={myEntries > 0}
+          hasTheirs={theirEntries > 0}
+        />
       )}
-    </Pressable>
+    </Press>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: "center", minHeight: size.button, gap: 2 },
-  pressed: { opacity: motion.pressedOpacity, transform: [{ scale: motion.pressedScale }] },
-  disc: {
-    ...typeScale.body,
-    minWidth: DISC,
-    paddingVertical: (DISC - typeScale.body.lineHeight) / 2 - RING,
-    textAlign: "center",
-    color: colors.text.main,
-    borderRadius: radius.pill,
-    borderWidth: RING,
-    borderColor: colors.clear,
-    overflow: "hidden",
-  },
-  today: { ...typeScale.strong, color: colors.text.accent, borderColor: colors.accent.icon },
-  selected: {
-    ...typeScale.strong,
-    color: colors.text.onAccent,
-    borderColor: colors.accent.fill,
-    backgroundColor: colors.accent.fill,
-  },
-  dots: { flexDirection: "row", gap: 3 },
-  dot: { width: DOT, height: DOT, borderRadius: radius.pill },
-  special: { backgroundColor: colors.gold },
-  mine: { backgroundColor: colors.person.me },
-  theirs: { backgroundColor: colors.person.partner },
+  cell: { width: `${COLUMN_PERCENT}%`, alignItems: "center", minHeight: size.button, gap: 2 },
 });

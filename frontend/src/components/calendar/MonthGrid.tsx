@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { inWeeks, type Day } from "@date-record/core/calendar/month";
+import { columnOf, type Day } from "@date-record/core/calendar/month";
 import type { PlainDate } from "@date-record/core/scalars";
 import { monthStart } from "@date-record/core/time";
 
@@ -13,7 +13,7 @@ import { weekStart } from "@/services/weekStart";
 import { colors } from "@/theme/tokens";
 import { formatMonth } from "@/utils/format";
 
-import { DayCell } from "./DayCell";
+import { COLUMN_PERCENT, DayCell } from "./DayCell";
 import { WeekdayRow } from "./WeekdayRow";
 
 type Props = {
@@ -33,14 +33,12 @@ export const MonthGrid = memo(function MonthGrid({
   const [firstDay] = useState(weekStart);
   const first = monthStart(selected);
 
-  // Keyed by column, so that turning the month rewrites the cells instead of building new ones.
-  function cellOf(day: Day | undefined, column: number): ReactElement {
-    if (!day) return <View key={column} style={styles.fill} />;
-    const { date, entries, occasions } = day;
+  // Keyed by number, so that turning the month moves the cells instead of writing them anew.
+  function cellOf({ date, entries, occasions }: Day, index: number): ReactElement {
     const myEntries = entries.filter((entry) => entry.authorId === userId).length;
     return (
       <DayCell
-        key={column}
+        key={index}
         date={date}
         isToday={date === today}
         isSelected={date === selected}
@@ -78,12 +76,9 @@ export const MonthGrid = memo(function MonthGrid({
         />
       </View>
       <WeekdayRow firstDay={firstDay} />
-      <View role="radiogroup" aria-label="Day">
-        {inWeeks(days, firstDay).map((week, row) => (
-          <View key={row} style={styles.week}>
-            {week.map(cellOf)}
-          </View>
-        ))}
+      <View role="radiogroup" aria-label="Day" style={styles.days}>
+        <View style={{ width: `${columnOf(first, firstDay) * COLUMN_PERCENT}%` }} />
+        {days.map(cellOf)}
       </View>
     </View>
   );
@@ -92,5 +87,5 @@ export const MonthGrid = memo(function MonthGrid({
 const styles = StyleSheet.create({
   head: { flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
-  week: { flexDirection: "row" },
+  days: { flexDirection: "row", flexWrap: "wrap" },
 });

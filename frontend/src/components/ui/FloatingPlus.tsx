@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { colors, radius, shadows, size, space } from "@/theme/tokens";
@@ -10,14 +10,14 @@ import { Press } from "./Press";
 type Props = { label: string; onPress: () => void };
 
 /** Goes in a `Screen`'s `floating` slot. */
-export function FloatingPlus({ label, onPress }: Props): ReactElement {
+export const FloatingPlus = memo(function FloatingPlus({ label, onPress }: Props): ReactElement {
   const bottom = useCoveredFoot() + space.lg;
   return (
     <Press aria-label={label} onPress={onPress} style={[styles.plus, { bottom }]}>
       <Icon name="plus" size={28} color={colors.text.onAccent} />
     </Press>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plus: {
