@@ -84,3 +84,20 @@ test("a place is renamed, recategorised and deleted, and the partner's open shee
   await expect(his.getByText("This place is gone")).toBeVisible();
   expect(await ben.records("place")).toEqual([]);
 });
+
+test("a name being typed stays, to copy, when the partner deletes the place", async ({
+  couple: { ana, ben },
+  openPhone,
+}) => {
+  const placeId = await ana.put("place", BRISA);
+  const page = await openPhone(ana);
+  await openSheet(page);
+  await button(page, "Edit place").click();
+  await page.getByLabel("Place name").fill("Our corner table");
+
+  await ben.remove("place", placeId);
+  await expect(page.getByText("This place is gone")).toBeVisible();
+  await expect(page.getByText("Our corner table")).toBeVisible();
+  await button(page, "Discard").click();
+  await expect(page.getByText("Our corner table")).toHaveCount(0);
+});

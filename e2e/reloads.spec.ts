@@ -28,3 +28,30 @@ test("an edit saved after a reload lands on its record, as it does without one",
     await expect(page).toHaveURL("/");
   }
 });
+
+test("a place, a special day and a new entry saved after a reload land where they show", async ({
+  couple: { ana },
+  openPhone,
+}) => {
+  const { placeId } = await sampleMemory(ana);
+  const dayId = await ana.put("specialDay", {
+    kind: "anniversary",
+    title: "We met",
+    date: "2020-05-20",
+    repeatsYearly: true,
+  });
+  const page = await openPhone(ana);
+
+  for (const [form, field, home] of [
+    [`/place/${placeId}/edit`, "Place name", `/place/${placeId}`],
+    [`/special-days/${dayId}`, "Title", "/special-days"],
+    ["/entry/new?day=2031-03-04", "Title", "/calendar"],
+  ]) {
+    const words = `Saved to ${home.slice(1, 6)}`;
+    await page.goto(form);
+    await page.getByLabel(field).fill(words);
+    await button(page, "Save").click();
+    await expect(page).toHaveURL(home);
+    await expect(shown(page, words)).toBeVisible();
+  }
+});

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { Photo } from "@date-record/core/records/types";
 
@@ -12,9 +12,13 @@ import { selectPhotosOf } from "@/store/view/memories";
 import { radius, space } from "@/theme/tokens";
 import { formatDate } from "@/utils/format";
 
-type Props = { photo: Photo; onChoose: (photoId: string) => void };
+type Props = { photo: Photo; height: number; onChoose: (photoId: string) => void };
 
-export const CoverChoice = memo(function CoverChoice({ photo, onChoose }: Props): ReactElement {
+export const CoverChoice = memo(function CoverChoice({
+  photo,
+  height,
+  onChoose,
+}: Props): ReactElement {
   const { id, memoryId } = photo;
   const memory = useRecord("memory", memoryId);
   const place = useRecord("place", memory?.placeId);
@@ -23,23 +27,21 @@ export const CoverChoice = memo(function CoverChoice({ photo, onChoose }: Props)
   const label = [place?.name, memory && formatDate(memory.visitDate), `photo ${number}`];
 
   return (
-    <View style={styles.cell}>
-      <Press
-        role="radio"
-        aria-checked={isCover}
-        aria-label={label.filter(Boolean).join(", ")}
-        onPress={() => onChoose(id)}
-        style={styles.photo}
-      >
-        <PhotoView photoId={id} size="thumb" style={styles.photo} />
-        {isCover && <Badge icon="check" label="Cover" tone="success" style={styles.badge} />}
-      </Press>
-    </View>
+    <Press
+      role="radio"
+      aria-checked={isCover}
+      aria-label={label.filter(Boolean).join(", ")}
+      onPress={() => onChoose(id)}
+      style={[styles.cell, { height }]}
+    >
+      <PhotoView photoId={id} size="thumb" style={styles.photo} />
+      {isCover && <Badge icon="check" label="Cover" tone="success" style={styles.badge} />}
+    </Press>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { aspectRatio: 1, padding: space.xs },
+  cell: { width: "33.33%", padding: space.xs },
   photo: { flex: 1, borderRadius: radius.photo },
-  badge: { position: "absolute", left: space.xs, bottom: space.xs },
+  badge: { position: "absolute", left: space.sm, bottom: space.sm },
 });

@@ -1,28 +1,27 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useListClearance } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/Screen";
-import { goBack } from "@/components/ui/ScreenHeader";
 import { useJournalState, useSpace } from "@/hooks/useJournal";
+import { useSteadyCallback } from "@/hooks/useSteadyCallback";
 import { useSubmit } from "@/hooks/useSubmit";
+import { useWayBack } from "@/hooks/useWayBack";
 import { chooseCover } from "@/store/actions/memories";
 import { selectChosenCover, selectCoverChoices } from "@/store/view/album";
-import { space } from "@/theme/tokens";
 
-import { CoverChoice } from "./CoverChoice";
+import { CoverGrid } from "./CoverGrid";
 
 export function CoverPicker(): ReactElement {
   const journal = useSpace();
   const photos = useJournalState(selectCoverChoices);
   const isChosen = useJournalState((state) => Boolean(selectChosenCover(state)));
-  const paddingBottom = useListClearance();
   const saving = useSubmit();
-  const choose = (photoId: string | null): void =>
-    void saving.run(() => chooseCover(journal, photoId).then(goBack));
+  const goBack = useWayBack("/album");
+  const choose = useSteadyCallback(
+    (photoId: string | null) => void saving.run(() => chooseCover(journal, photoId).then(goBack)),
+  );
 
   return (
     <Screen
@@ -45,15 +44,7 @@ export function CoverPicker(): ReactElement {
           message="A photo can be the cover once it has uploaded."
         />
       ) : (
-        <FlashList
-          role="radiogroup"
-          aria-label="Photos"
-          data={photos}
-          numColumns={3}
-          keyExtractor={(photo) => photo.id}
-          renderItem={({ item }) => <CoverChoice photo={item} onChoose={choose} />}
-          contentContainerStyle={{ paddingHorizontal: space.gutter - space.xs, paddingBottom }}
-        />
+        <CoverGrid photos={photos} onChoose={choose} />
       )}
     </Screen>
   );

@@ -14,6 +14,7 @@ import { useDraft } from "@/hooks/useDraft";
 import { useSpace } from "@/hooks/useJournal";
 import { useSubmit } from "@/hooks/useSubmit";
 import { useToday } from "@/hooks/useToday";
+import { useWayBack } from "@/hooks/useWayBack";
 import {
   addEntry,
   deleteEntry,
@@ -36,6 +37,9 @@ export function EntryForm({ entry, day }: Props): ReactElement {
   const { today, zone } = useToday();
   const draft = useDraft<Partial<EntryValues>>(entryDraftKey(entry?.id), () => ({}));
   const submit = useSubmit();
+  const goBack = useWayBack(
+    entry ? `/entry/${entry.id}` : { pathname: "/calendar", params: { day } },
+  );
   const [suggested] = useState(() =>
     suggestedSpan(plainDateSchema.safeParse(day).data ?? today, Date.now(), zone),
   );
@@ -54,11 +58,12 @@ export function EntryForm({ entry, day }: Props): ReactElement {
   async function save(): Promise<void> {
     if (entry) {
       await reviseEntry(space, entry, draft.value, zone);
-      return router.dismissTo(`/entry/${entry.id}`);
+      return goBack();
     }
     const values = { title, span, placeId, isAppointment, reminderLeadMin };
     const startDay = await addEntry(space, values, zone);
-    router.dismissTo({ pathname: "/calendar", params: startDay === day ? {} : { day: startDay } });
+    if (startDay === day) goBack();
+    else router.dismissTo({ pathname: "/calendar", params: { day: startDay } });
   }
 
   const removal = entry && {

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import type { Memory } from "@date-record/core/records/types";
@@ -14,6 +13,7 @@ import { useSpace } from "@/hooks/useJournal";
 import { useMemoryParts } from "@/hooks/useMemoryParts";
 import { usePhotoPicking } from "@/hooks/usePhotoPicking";
 import { useSubmit } from "@/hooks/useSubmit";
+import { useWayBack } from "@/hooks/useWayBack";
 import { feelSuccess } from "@/services/haptics";
 import { changesKey, reviseMemory, type MemoryChanges } from "@/store/actions/memories";
 
@@ -34,6 +34,7 @@ export function MemoryEditor({ memory }: Props): ReactElement {
   const { visitDate = memory.visitDate, text = memory.text, answers } = changes;
   const picking = usePhotoPicking();
   const saving = useSubmit();
+  const goBack = useWayBack(`/memory/${memory.id}`);
   // The field at fault may be scrolled out of sight.
   const problem = saving.error ?? Object.values(saving.fieldErrors)[0];
   // Between a save and leaving, the added photos are in both lists.
@@ -43,7 +44,7 @@ export function MemoryEditor({ memory }: Props): ReactElement {
   async function save(): Promise<void> {
     if (!(await saving.run(() => reviseMemory(space, memory, changes)))) return;
     feelSuccess();
-    router.dismissTo(`/memory/${memory.id}`);
+    goBack();
   }
 
   return (

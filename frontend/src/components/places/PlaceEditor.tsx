@@ -6,11 +6,11 @@ import { DraftNotice } from "@/components/memories/DraftNotice";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
-import { goBack } from "@/components/ui/ScreenHeader";
 import { Txt } from "@/components/ui/Txt";
 import { useDraft } from "@/hooks/useDraft";
 import { useSpace } from "@/hooks/useJournal";
 import { useSubmit } from "@/hooks/useSubmit";
+import { useWayBack } from "@/hooks/useWayBack";
 import { placeChangesKey, revisePlace, type PlaceChanges } from "@/store/actions/placeChanges";
 
 import { PlaceFields } from "./PlaceFields";
@@ -22,6 +22,7 @@ export function PlaceEditor({ place }: Props): ReactElement {
   const space = useSpace();
   const draft = useDraft<PlaceChanges>(placeChangesKey(place.id), () => ({}));
   const saving = useSubmit();
+  const goBack = useWayBack(`/place/${place.id}`);
   const { name = place.name, category = place.category } = draft.value;
 
   async function save(): Promise<void> {

@@ -1,21 +1,25 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import type { Place } from "@date-record/core/records/types";
-
 import { Screen } from "@/components/ui/Screen";
+import { useRecord } from "@/hooks/useJournal";
 
 import { MissingPlace } from "./MissingPlace";
 import { PlaceDetail } from "./PlaceDetail";
 
-type Props = { place: Place | undefined };
+type Props = { placeId: string };
 
 const toMap = (): void => router.dismissTo("/");
 
-export function PlaceScreen({ place }: Props): ReactElement {
+export function PlaceScreen({ placeId }: Props): ReactElement {
+  const place = useRecord("place", placeId);
   return (
     <Screen back title="Place" pageTitle={place?.name}>
-      {place ? <PlaceDetail place={place} onDeleted={toMap} /> : <MissingPlace onLeave={toMap} />}
+      {place ? (
+        <PlaceDetail place={place} onDeleted={toMap} />
+      ) : (
+        <MissingPlace placeId={placeId} onLeave={toMap} />
+      )}
     </Screen>
   );
 }

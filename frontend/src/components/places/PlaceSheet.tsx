@@ -15,7 +15,7 @@ export function PlaceSheet({ placeId, onClose }: Props): ReactElement {
       {place ? (
         <PlaceDetail place={place} onDeleted={onClose} />
       ) : (
-        <MissingPlace onLeave={onClose} />
+        <MissingPlace placeId={placeId} onLeave={onClose} />
       )}
     </Sheet>
   );

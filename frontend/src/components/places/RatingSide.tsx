@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PersonDot } from "@/components/ui/PersonDot";
@@ -8,7 +8,12 @@ import { space, type Person } from "@/theme/tokens";
 
 type Props = { who: Person; name?: string | null; label: string; stars: number | null };
 
-export function RatingSide({ who, name, label, stars }: Props): ReactElement {
+export const RatingSide = memo(function RatingSide({
+  who,
+  name,
+  label,
+  stars,
+}: Props): ReactElement {
   return (
     <View style={styles.side}>
       <PersonDot who={who} name={name ?? label} />
@@ -24,7 +29,7 @@ export function RatingSide({ who, name, label, stars }: Props): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   side: { flex: 1, alignItems: "center", gap: space.xs },

@@ -7,12 +7,12 @@ import { FormScreen } from "@/components/calendar/FormScreen";
 import { Chips } from "@/components/ui/Chips";
 import { DateField } from "@/components/ui/DateField";
 import { FieldFrame } from "@/components/ui/FieldFrame";
-import { goBack } from "@/components/ui/ScreenHeader";
 import { TextField } from "@/components/ui/TextField";
 import { ToggleRow } from "@/components/ui/ToggleRow";
 import { useDraft } from "@/hooks/useDraft";
 import { useSpace } from "@/hooks/useJournal";
 import { useSubmit } from "@/hooks/useSubmit";
+import { useWayBack } from "@/hooks/useWayBack";
 import {
   deleteSpecialDay,
   saveSpecialDay,
@@ -32,6 +32,7 @@ export function SpecialDayForm({ day }: Props): ReactElement {
   const space = useSpace();
   const draft = useDraft<Partial<SpecialDayValues>>(specialDayDraftKey(day?.id), () => ({}));
   const submit = useSubmit();
+  const goBack = useWayBack("/special-days");
   const { kind, title, date, repeatsYearly } = { ...(day ?? BLANK), ...draft.value };
 
   function change(patch: Partial<SpecialDayValues>): void {

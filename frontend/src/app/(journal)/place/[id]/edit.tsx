@@ -8,5 +8,5 @@ import { useRecord } from "@/hooks/useJournal";
 export default function EditPlaceRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const place = useRecord("place", id);
-  return place ? <PlaceEditor key={id} place={place} /> : <PlaceScreen place={undefined} />;
+  return place ? <PlaceEditor key={id} place={place} /> : <PlaceScreen placeId={id} />;
 }

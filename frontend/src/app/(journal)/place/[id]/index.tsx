@@ -2,9 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { PlaceScreen } from "@/components/places/PlaceScreen";
-import { useRecord } from "@/hooks/useJournal";
 
 export default function PlaceRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <PlaceScreen key={id} place={useRecord("place", id)} />;
+  return <PlaceScreen key={id} placeId={id} />;
 }
