@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import type { PhotoSize } from "@/api/routes";
 import type { PhotoLibrary } from "@/store/photoLibrary";
 import { selectUpload } from "@/store/view/queue";
+import { afterNextFrame } from "@/utils/afterNextFrame";
 
 import { useJournalState, useSpace } from "./useJournal";
 
@@ -30,10 +31,13 @@ export function usePhotoUri(photoId: string | null | undefined, size: PhotoSize)
   useEffect(() => {
     if (!photoId) return;
     let isWanted = true;
-    void bestUri(photos, photoId, size)
-      .catch(() => null)
-      .then((uri) => isWanted && setResult({ photoId, uri, isUnavailable: uri === null }));
+    // Looking for a screenful of files would hold up the frame that answers the tap.
+    const callOff = afterNextFrame(async () => {
+      const uri = await bestUri(photos, photoId, size).catch(() => null);
+      if (isWanted) setResult({ photoId, uri, isUnavailable: uri === null });
+    });
     return () => {
+      callOff();
       isWanted = false;
     };
     // The source changes when the upload ends, and a failed download is worth another try online.

@@ -39,6 +39,9 @@ export interface Space extends Pick<Scope, "owner" | "api" | "state"> {
   close(): Promise<void>;
 }
 
+/** Long enough for the screen to show a save before sending it takes a turn. */
+const SEND_AFTER_MS = 100;
+
 interface Options {
   owner: Owner;
   device: Device;
@@ -105,7 +108,7 @@ export function openSpace(options: Options): Space {
     retryUpload: uploader.retry,
     async save(save) {
       await queueSave(scope, outbox, save);
-      requestSync();
+      device.clock.after(SEND_AFTER_MS, requestSync);
     },
     discardRefused: (changeId) =>
       outbox.revise({ change: (change) => (change.changeId === changeId ? null : change) }),

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -11,7 +11,7 @@ import { colors, space } from "@/theme/tokens";
 type Props = { question: AnsweredQuestion; partnerName: string };
 
 /** One question, with the two partners' answers side by side. */
-export function AnswerPair({ question, partnerName }: Props): ReactElement {
+export const AnswerPair = memo(function AnswerPair({ question, partnerName }: Props): ReactElement {
   const isStacked = useHasLargeText();
   const sides = [
     { who: "me", name: "You", text: question.mine?.answer.trim() },
@@ -45,7 +45,7 @@ export function AnswerPair({ question, partnerName }: Props): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sides: { gap: space.md },

@@ -23,8 +23,8 @@ export function MemoryDetail({ memory }: Props): ReactElement {
   const { placeName, photos, questions, isMine } = parts;
   const partnerName = useJournalState(selectPartnerName);
   const hasAnswered = questions.some(({ mine }) => mine?.answer.trim());
-  // Photos push the answers to the screen's foot or past it, so they can come a frame later.
-  const showsAnswers = useDeferredValue(true, photos.length === 0);
+  // The answers are at the screen's foot or past it, so they can come a frame later.
+  const showsAnswers = useDeferredValue(true, false);
   const edit = (): void => router.push(`/memory/${memory.id}/edit`);
 
   return (

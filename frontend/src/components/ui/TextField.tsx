@@ -1,7 +1,8 @@
 import { codePointLength } from "@date-record/core/text";
-import { useId, type ReactElement, type ReactNode, type Ref } from "react";
+import { memo, useId, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
+import { useSteadyCallback } from "@/hooks/useSteadyCallback";
 import { colors, size, space } from "@/theme/tokens";
 import { formatCount } from "@/utils/format";
 
@@ -26,7 +27,13 @@ type Props = Omit<TextInputProps, "maxLength" | "value"> & {
 /** A one-line field shows its counter only once this much of the limit is used. */
 const COUNTER_FROM = 0.75;
 
-export function TextField({
+/** A key pressed in one field of a form redraws no other. */
+export function TextField({ onChangeText, ...props }: Props): ReactElement {
+  const report = useSteadyCallback((text: string) => onChangeText?.(text));
+  return <Field {...props} onChangeText={report} />;
+}
+
+const Field = memo(function Field({
   label,
   asks,
   hint,
@@ -80,7 +87,7 @@ export function TextField({
       </View>
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 112, maxHeight: 240, lineHeight: 22, textAlignVertical: "top" },
