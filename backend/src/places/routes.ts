@@ -9,7 +9,7 @@ import { numberText } from "../http/numberText";
 import { optionalPositionFields, positionIn } from "../http/positionText";
 import type { Services } from "../services";
 import { Catalogue } from "./catalogue";
-import { savedPlaces } from "./saved";
+import { SavedPlaces } from "./saved";
 import { suggestByName, suggestNearby } from "./suggestions";
 
 const nearbyQuery = z.object({ lat: numberText(latitudeSchema), lon: numberText(longitudeSchema) });
@@ -20,16 +20,17 @@ const searchQuery = z.object({
 
 export async function placeRoutes(app: Api, { config, db }: Services): Promise<void> {
   const catalogue = new Catalogue(config.dataDir);
+  const savedPlaces = new SavedPlaces(db.read);
   app.addHook("onClose", async () => catalogue.close());
 
   app.get("/places/nearby", { schema: { querystring: nearbyQuery } }, async (request) => {
-    const saved = await savedPlaces(db.read, memberOf(request).coupleId);
+    const saved = await savedPlaces.of(memberOf(request).coupleId);
     return { places: suggestNearby(catalogue, saved, request.query) };
   });
 
   app.get("/places/search", { schema: { querystring: searchQuery } }, async (request) => {
     const { query } = request;
-    const saved = await savedPlaces(db.read, memberOf(request).coupleId);
+    const saved = await savedPlaces.of(memberOf(request).coupleId);
     return { places: await suggestByName(catalogue, saved, query.q, positionIn(query)) };
   });
 }

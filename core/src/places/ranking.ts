@@ -15,6 +15,8 @@ export interface PlaceCandidate extends PlaceIdentity {
   category: Category;
   englishName?: string | null;
   region?: string;
+  /** What `searchNames` gives, for a place that is kept and searched again and again. */
+  searchNames?: readonly string[];
 }
 
 /** A place that a query finds. Lower ranks come first. */
@@ -96,7 +98,7 @@ export function searchNames({
 
 function hitsByName(wanted: string, places: readonly PlaceCandidate[]): Hit[] {
   return places.flatMap((place): Hit[] => {
-    const names = searchNames(place);
+    const names = place.searchNames ?? searchNames(place);
     if (names.includes(wanted)) return [{ place, rank: RANK.wholeName }];
     return names.some((name) => name.includes(wanted)) ? [{ place, rank: RANK.partOfName }] : [];
   });
