@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { beforeAll, expect, test } from "vitest";
 
-import { change, newCouple, outcome, PASSWORD, signUp, verdict } from "./support/client";
+import { newCouple, outcome, PASSWORD, signUp, verdict } from "./support/client";
+import { longestPush, pushBytes } from "./support/longPushes";
 import { CAFE, createMemory, DINNER, NOTE, QUESTION, SPECIAL_DAY } from "./support/samples";
 import { serverForFile, serverForTest, setClock } from "./support/server";
 
@@ -71,16 +72,16 @@ test("a password needs 8 characters", async () => {
   expect((await signUpWith({ password: letters(7) })).body.error.message).toMatch("at least 8");
 });
 
-test("a request of exactly 8 MB, with 500 of the longest memories, is taken", async () => {
-  const changes = Array.from({ length: 500 }, () =>
-    change("put", "memory", randomUUID(), { ...valid.memory, text: letters(2000) }),
-  );
-  const json = JSON.stringify({ coupleId: ana.coupleId, sentAt: new Date(), changes });
-  const { body } = await ana.post(
-    "/sync",
-    json + " ".repeat(8 * 2 ** 20 - Buffer.byteLength(json)),
-  );
-  expect(body.results.map(verdict)).toEqual(Array(500).fill("applied"));
+test("a request of exactly 8 MB, with 500 of the longest memories, is taken and pulled in parts", async () => {
+  const { cursor } = await ana.pull();
+  const body = longestPush(ana, valid.memory.placeId);
+  expect(body).toHaveLength(8 * 2 ** 20);
+  const { results } = await pushBytes(ana, body);
+  expect(results.map(verdict)).toEqual(Array(500).fill("applied"));
+
+  expect((await ana.get(`/sync?since=${cursor}`)).body.more).toBe(true);
+  const pulled = (await ana.pull(cursor)).records.map(({ id, text }) => [id, text]);
+  expect(pulled).toEqual(results.map(({ id }) => [id, letters(2000)]));
 });
 
 test("an address gets 100 failed sign-ins and 100 failed codes, whatever the accounts", async () => {

@@ -4,7 +4,7 @@ import sharp, { type Metadata, type Sharp } from "sharp";
 
 import { decodeApart, type Decoded, type Job } from "./decodeApart";
 import { damagedImage, decodingBytes } from "./inspect";
-import { whenThereIsRoom } from "./turns";
+import { whenThereIsRoom } from "../turns";
 
 export interface Copies {
   /** The original's size, as displayed upright. */

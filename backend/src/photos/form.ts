@@ -7,6 +7,7 @@ import type { Multipart, MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
+import { sweptAlong } from "../garbage";
 import { numberText } from "../http/numberText";
 import { optionalPositionFields, positionIn } from "../http/positionText";
 import { parseOrRefuse, Refusal } from "../http/refusal";
@@ -62,7 +63,7 @@ async function* contentOf(
   // Past the limit the parser drops bytes in silence until the sender stops.
   file.once("limit", () => file.destroy(tooManyBytes()));
   try {
-    yield* file;
+    yield* sweptAlong(file);
     if (file.truncated) throw tooManyBytes();
     if (!(await rest.next()).done) throw fileNotLast();
   } catch (error) {

@@ -2,7 +2,7 @@ import { PHOTO_LIMITS } from "@date-record/core/limits";
 import sharp, { type Metadata } from "sharp";
 
 import { Refusal } from "../http/refusal";
-import { PHOTO_MEMORY_BYTES } from "./turns";
+import { ROOM_BYTES } from "../turns";
 
 const SIGNATURES = {
   jpeg: /^\xff\xd8\xff/,
@@ -48,7 +48,7 @@ export function decodingBytes(image: Metadata): number {
 
 /** Names what would fit of a photo like this one. */
 function tooCostly(image: Metadata): Refusal {
-  const widest = (image.width * PHOTO_MEMORY_BYTES) / decodingBytes(image);
+  const widest = (image.width * ROOM_BYTES) / decodingBytes(image);
   const most =
     image.format === "png"
       ? `${Math.floor(widest)} pixels wide at this height`
@@ -93,6 +93,6 @@ export async function inspectImage(path: string): Promise<Metadata> {
     throw new Refusal("too_large", `${kind} can be at most ${maxPixels / MEGAPIXEL} megapixels.`);
   }
   // The HEIC decoder has a ceiling of its own.
-  if (!isHeic && decodingBytes(image) > PHOTO_MEMORY_BYTES) throw tooCostly(image);
+  if (!isHeic && decodingBytes(image) > ROOM_BYTES) throw tooCostly(image);
   return image;
 }

@@ -7,7 +7,7 @@ import { readPhotoMetadata, type PhotoMetadata } from "@date-record/core/photos/
 import { makeCopies } from "./copies";
 import type { IncomingPhoto } from "./incoming";
 import { checkFileType, inspectImage } from "./inspect";
-import { whenThereIsRoom } from "./turns";
+import { whenThereIsRoom } from "../turns";
 
 export interface PreparedPhoto extends PhotoMetadata {
   width: number;

@@ -6,6 +6,7 @@ import { z } from "zod";
 
 import type { Api } from "../http/api";
 import { memberOf } from "../http/auth";
+import { longBodies } from "../http/longBodies";
 import { notPaired, Refusal } from "../http/refusal";
 import type { Services } from "../services";
 import { pullRecords } from "./pull";
@@ -35,7 +36,11 @@ export async function syncRoutes(app: Api, services: Services): Promise<void> {
 
   app.post(
     "/sync",
-    { bodyLimit: SYNC_LIMITS.bytes, preValidation: refuseLongQueues, schema: { body: pushSchema } },
+    {
+      ...longBodies(SYNC_LIMITS.bytes),
+      preValidation: refuseLongQueues,
+      schema: { body: pushSchema },
+    },
     async (request): Promise<PushReply> => ({
       results: await pushChanges(services, memberOf(request), request.body),
     }),

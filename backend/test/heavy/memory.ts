@@ -1,37 +1,79 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 
 import { onTestFinished } from "vitest";
 
-const SAMPLE_EVERY_MS = 5;
+import { spawnServer } from "../support/process";
 
-/** Empty once the process has gone. */
-function readProc(path: string) {
+export const CAP_MB = Number(process.env.CAP_MB ?? 1000);
+const LOOK_EVERY_MS = 5;
+/** A process's peak goes with it, so each one stops before it ends, until it has been looked at. */
+const STOP_AT_EXIT = `import { isMainThread } from "node:worker_threads";
+  if (isMainThread) process.on("exit", () => process.kill(process.pid, "SIGSTOP"));`;
+
+/** Null if the process has gone meanwhile. */
+function unlessGone<T>(act: () => T): T | null {
   try {
-    return readFileSync(`/proc/${path}`, "utf8");
-  } catch {
-    return "";
+    return act();
+  } catch (error) {
+    if (["ENOENT", "ESRCH"].includes(error.code)) return null;
+    throw error;
   }
 }
+
+const readProc = (path: string) => unlessGone(() => readFileSync(`/proc/${path}`, "utf8")) ?? "";
 
 function treeOf(pid: number): number[] {
   const children = readProc(`${pid}/task/${pid}/children`).split(" ").filter(Boolean);
-  return [pid, ...children.map(Number).flatMap(treeOf)];
+  // Between its fork and its exec a child shows its parent's memory as its own.
+  const isApart = (child) => readProc(`${child}/cmdline`) !== readProc(`${pid}/cmdline`);
+  return [pid, ...children.map(Number).filter(isApart).flatMap(treeOf)];
 }
 
-const statusMB = (pid: number, field: string) =>
-  (Number(new RegExp(`${field}:\\s+(\\d+)`).exec(readProc(`${pid}/status`))?.[1] ?? 0) * 1024) /
-  1e6;
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-/** Resident memory of a process and all that it starts, on Linux. Shared pages count in each. */
-export function watchMemory(root: number) {
-  let peak = 0;
-  const now = () => treeOf(root).reduce((sum, pid) => sum + statusMB(pid, "VmRSS"), 0);
-  function sample() {
-    const tree = treeOf(root);
-    // The kernel's own high-water marks catch what falls between two samples.
-    peak = Math.max(peak, now(), ...tree.map((pid) => statusMB(pid, "VmHWM")));
+const megabytes = (status: string, field: string) =>
+  (Number(new RegExp(`${field}:\\s+(\\d+)`).exec(status)?.[1] ?? 0) * 1024) / 1e6;
+
+/** The most that a process has held since this was last asked, by the kernel's own mark. */
+function takePeakMB(pid: number, root: number) {
+  const status = readProc(`${pid}/status`);
+  unlessGone(() => writeFileSync(`/proc/${pid}/clear_refs`, "5"));
+  if (/^State:\s+T/m.test(status)) unlessGone(() => process.kill(pid, "SIGCONT"));
+  // The files that a child maps, Node and sharp, are in memory once: the server maps them too.
+  return megabytes(status, "VmHWM") - (pid === root ? 0 : megabytes(status, "RssFile"));
+}
+
+/**
+ * A server that is killed, with all that it started, once their resident memory may have passed
+ * the cap. Peaks between two looks are added as if they had coincided. Linux only.
+ */
+export async function cappedServer(settings: object) {
+  const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(STOP_AT_EXIT)}`;
+  const server = await spawnServer({ ...settings, NODE_OPTIONS });
+  const killAll = (pids: number[]) =>
+    pids.forEach((pid) => unlessGone(() => process.kill(pid, "SIGKILL")));
+
+  let [peak, shares] = [0, ""];
+  function look() {
+    const tree = treeOf(server.pid);
+    const peaks = tree.map((pid) => Math.ceil(takePeakMB(pid, server.pid)));
+    if (sum(peaks) > peak) [peak, shares] = [sum(peaks), peaks.join(" + ")];
+    if (peak <= CAP_MB) return;
+    clearInterval(timer);
+    killAll(tree);
   }
-  const timer = setInterval(sample, SAMPLE_EVERY_MS);
-  onTestFinished(() => clearInterval(timer));
-  return { nowMB: () => Math.round(now()), peakMB: () => (sample(), Math.round(peak)) };
+  const timer = setInterval(look, LOOK_EVERY_MS);
+  onTestFinished(() => {
+    clearInterval(timer);
+    if (peak > CAP_MB) throw new Error(`Killed at ${shares} MB, past the cap of ${CAP_MB} MB.`);
+    killAll(treeOf(server.pid));
+  });
+
+  const residentMB = (pid) => megabytes(readProc(`${pid}/status`), "VmRSS");
+  return {
+    ...server,
+    nowMB: () => Math.round(sum(treeOf(server.pid).map(residentMB))),
+    shares: () => shares,
+    peakMB: () => (look(), peak),
+  };
 }
