@@ -52,8 +52,8 @@ export const motion = {
   pressedScale: 0.96,
   pressedOpacity: 0.82,
   spring: { damping: 18, stiffness: 260, mass: 0.6 },
-  /** A browser's stand-in for the spring. */
-  pressMs: 120,
+  /** A browser's stand-in for the spring back. */
+  releaseMs: 120,
   entranceMs: 280,
   staggerMs: 55,
 } as const;

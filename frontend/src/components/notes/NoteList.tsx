@@ -19,6 +19,8 @@ import { SealedEnvelope } from "./SealedEnvelope";
 
 type Props = { side: NoteSide; onHide: () => void };
 
+const ROWS_IN_VIEW = 6;
+
 const keyOf = (row: NoteRow): string => row.key;
 const show = (id: string) => (): void => router.navigate(`/note/${id}`);
 
@@ -105,6 +107,7 @@ export function NoteList({ side, onHide }: Props): ReactElement {
     <FlatList
       key={side}
       data={rows}
+      initialNumToRender={ROWS_IN_VIEW}
       windowSize={5}
       keyExtractor={keyOf}
       contentContainerStyle={clear}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Position } from "@date-record/core/geo";
@@ -22,6 +22,9 @@ type Props = {
   onClose: () => void;
 };
 
+/** The rest are drawn while the sheet starts to slide in. */
+const FIRST_ROWS = 3;
+
 export function PlaceChoiceSheet({
   here,
   whenNone = "No places yet. Record a memory to save one, or hide this note right here.",
@@ -32,14 +35,18 @@ export function PlaceChoiceSheet({
   const [query, setQuery] = useState("");
   // Rows must not swap under a finger as the fix wanders.
   const [origin] = useState(here);
-  const saved = [...table.values()].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
-  const matches = query.trim()
-    ? rankByName(query, origin, saved).map((item) => ({ item, metres: item.distanceM }))
-    : nearestFirst(saved, origin).slice(0, MAX_SEARCH_RESULTS);
+  // The form behind redraws this with each fix.
+  const matches = useMemo(() => {
+    const saved = [...table.values()].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
+    return query.trim()
+      ? rankByName(query, origin, saved).map((item) => ({ item, metres: item.distanceM }))
+      : nearestFirst(saved, origin);
+  }, [table, query, origin]);
+  const shown = useDeferredValue(MAX_SEARCH_RESULTS, FIRST_ROWS);
 
   return (
     <Sheet open title="Your places" onClose={onClose}>
-      {saved.length > 0 && (
+      {table.size > 0 && (
         <TextField
           label="Search by name"
           value={query}
@@ -48,7 +55,7 @@ export function PlaceChoiceSheet({
         />
       )}
       <View>
-        {matches.map(({ item: { id, name, category }, metres }) => (
+        {matches.slice(0, shown).map(({ item: { id, name, category }, metres }) => (
           <ListRow
             key={id}
             icon={category}
@@ -61,7 +68,7 @@ export function PlaceChoiceSheet({
       </View>
       {matches.length === 0 && (
         <Txt tone="secondary" centered>
-          {saved.length > 0 ? "None of your places has that name." : whenNone}
+          {table.size > 0 ? "None of your places has that name." : whenNone}
         </Txt>
       )}
     </Sheet>

@@ -34,12 +34,13 @@ export function Press({ onPress, role = "button", disabled, ...rest }: PressProp
   );
 }
 
-// react-native-web's styles have no `:active`.
+// react-native-web's styles have no `:active`. Only the release is eased, since an animation needs
+// a layer of its own, and making one would hold up the tap's answer.
 document.head.appendChild(document.createElement("style")).textContent = `
   [data-press] { touch-action: manipulation; -webkit-tap-highlight-color: transparent; }
   [data-press]:not([aria-disabled]) { cursor: pointer; }
   [data-press]:not([aria-disabled]):active { opacity: ${motion.pressedOpacity}; }
   @media (prefers-reduced-motion: no-preference) {
-    [data-press] { transition: scale ${motion.pressMs}ms ease-out; }
-    [data-press]:not([aria-disabled]):active { scale: ${motion.pressedScale}; }
+    [data-press] { transition: scale ${motion.releaseMs}ms ease-out; }
+    [data-press]:not([aria-disabled]):active { scale: ${motion.pressedScale}; transition: none; }
   }`;

@@ -1,5 +1,5 @@
 import { Portal } from "@gorhom/portal";
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useReducer, type ReactElement, type ReactNode } from "react";
 import {
   BackHandler,
   KeyboardAvoidingView,
@@ -27,6 +27,11 @@ export function SheetLayer({ label, onDismiss, children }: Props): ReactElement 
     });
     return () => subscription.remove();
   }, [onDismiss]);
+
+  // react-native-web's modal is clear until its effect redraws it, which would cost a frame.
+  // React takes that redraw along with this one, before the first paint.
+  const [, redraw] = useReducer(() => true, false);
+  useLayoutEffect(() => redraw(), []);
 
   const content = (
     <View style={styles.column}>

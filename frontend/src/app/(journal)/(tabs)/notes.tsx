@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, useState, type ReactElement } from "react";
+import { memo, startTransition, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { NoteList } from "@/components/notes/NoteList";
@@ -18,8 +18,8 @@ export default memo(function NotesRoute(): ReactElement {
   const [side, setSide] = useState<NoteSide>("forMe");
 
   function hide(): void {
-    // So that the new note, or its draft, is in view on return.
-    setSide("mine");
+    // So that the new note, or its draft, is in view on return. The form is drawn first.
+    startTransition(() => setSide("mine"));
     router.navigate("/note/new");
   }
 
