@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { rm } from "node:fs/promises";
+import { readdir, rm, unlink } from "node:fs/promises";
 import path from "node:path";
 
 import type { Database, Transaction } from "../db/database";
@@ -31,6 +31,19 @@ export async function discardPhotoFiles(
     .insertInto("pending_erasures")
     .values({ id: randomUUID(), couple_id: coupleId, photo_id: photoId })
     .execute();
+}
+
+const ERASED_AT_ONCE = 32;
+
+/** `rm` alone starts on every file at once, at 2 KB of memory each, and all other reads wait. */
+async function eraseFolder(dir: string): Promise<void> {
+  const names = await readdir(dir).catch(() => []);
+  while (names.length > 0) {
+    const some = names.splice(-ERASED_AT_ONCE);
+    await Promise.allSettled(some.map((name) => unlink(path.join(dir, name))));
+  }
+  // This reports whatever could not be erased.
+  await rm(dir, { recursive: true, force: true });
 }
 
 /** Photos lie at `DATA_DIR/photos/<coupleId>/<photoId>.<variant>`. */
@@ -73,9 +86,8 @@ export class PhotoFolder {
   }
 
   private async erase(coupleId: string, photoId: string | null): Promise<void> {
-    const targets = photoId
-      ? PHOTO_VARIANTS.map((variant) => this.pathOf(coupleId, photoId, variant))
-      : [this.coupleDir(coupleId)];
+    if (!photoId) return eraseFolder(this.coupleDir(coupleId));
+    const targets = PHOTO_VARIANTS.map((variant) => this.pathOf(coupleId, photoId, variant));
     await Promise.all(targets.map((target) => rm(target, { recursive: true, force: true })));
   }
 }
