@@ -28,10 +28,8 @@ export function epochAt(date: PlainDate, time: PlainTime, zone: string): number 
   return digits + Math.round((moment.tz.zone(zone)?.parse(digits) ?? 0) * MINUTE_MS);
 }
 
-const plainDateOf = (utc: Date): PlainDate => utc.toISOString().split("T")[0]!;
-
 export function addDays(date: PlainDate, days: number): PlainDate {
-  return plainDateOf(new Date(Date.parse(date) + days * DAY_MS));
+  return plainDateAt(Date.parse(date) + days * DAY_MS, "UTC");
 }
 
 export function daysBetween(from: PlainDate, to: PlainDate): number {
@@ -42,5 +40,5 @@ export function daysBetween(from: PlainDate, to: PlainDate): number {
 export function monthStart(date: PlainDate, months = 0): PlainDate {
   const first = new Date(date);
   first.setUTCMonth(first.getUTCMonth() + months, 1);
-  return plainDateOf(first);
+  return first.toISOString().split("T")[0]!;
 }

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { columnOf, daysOfMonth } from "../../src/calendar/month";
+import { monthStart } from "../../src/time";
 import { inComingOrder } from "../../src/calendar/specialDays";
 import { entry, wallByIntl, yearly, ZONES } from "./support";
 
@@ -73,4 +74,14 @@ test.each([
   ["2027-08-01", 1, 6],
 ])("%s, in weeks from day %i, is in column %i", (date, firstDay, column) => {
   expect(columnOf(date, firstDay)).toBe(column);
+});
+
+test.each([
+  ["2027-01-31", 1, "2027-02-01"],
+  ["2027-03-31", -1, "2027-02-01"],
+  ["2028-02-29", 0, "2028-02-01"],
+  ["2026-12-15", 1, "2027-01-01"],
+  ["2027-01-01", -1, "2026-12-01"],
+])("from %s, %i months on starts on %s", (date, months, first) => {
+  expect(monthStart(date, months)).toBe(first);
 });
