@@ -1,4 +1,4 @@
-import { setFlagsFromString } from "node:v8";
+import { getHeapStatistics, setFlagsFromString } from "node:v8";
 import { runInNewContext } from "node:vm";
 
 // Left to itself, V8 keeps what a long request is done with while a photo needs the same room.
@@ -11,6 +11,25 @@ let unsweptBytes = 0;
 
 /** Holds the server up for some tens of milliseconds. */
 export const collectGarbage = (): void => gc();
+
+const LEAN = { growthBytes: 24_000_000, lookEveryMs: 20 };
+
+function heldBytes(): number {
+  const { used_heap_size: heap, external_memory: buffers } = getHeapStatistics();
+  return heap + buffers;
+}
+
+/** Until `work` is done, lets other requests leave only a little garbage. */
+export function keepingLean<T>(work: Promise<T>): Promise<T> {
+  let least = heldBytes();
+  const timer = setInterval(() => {
+    least = Math.min(least, heldBytes());
+    if (heldBytes() < least + LEAN.growthBytes) return;
+    collectGarbage();
+    least = heldBytes();
+  }, LEAN.lookEveryMs);
+  return work.finally(() => clearInterval(timer));
+}
 
 /** Passes chunks on, and frees spent ones early: what piles up, the allocator never gives back. */
 export async function* sweptAlong(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {

@@ -3,6 +3,7 @@ import { once } from "node:events";
 
 import type { JpegOptions, SharpOptions } from "sharp";
 
+import { keepingLean } from "../garbage";
 import { Refusal } from "../http/refusal";
 
 export interface Job {
@@ -42,7 +43,7 @@ export async function decodeApart(job: Job): Promise<Decoded | null> {
   worker.on("message", (reply: (typeof replies)[number]) => replies.push(reply));
   // A worker that is gone before it hears is reported below.
   worker.send(job, () => {});
-  const [code, signal] = await once(worker, "close");
+  const [code, signal] = await keepingLean(once(worker, "close"));
   if (!replies[0]) throw new Error(`The decoder ended with ${signal ?? code}.`);
   const { image, ranOutOfMemory } = replies[0];
   if (image || !ranOutOfMemory) return image;

@@ -7,11 +7,11 @@ import { cursorAt, headOf, positionOf } from "../journal/cursor";
 import { presentRecord } from "../journal/present";
 import { fromRow } from "../journal/records";
 
-export const PULL_PAGE_SIZE = 1000;
 /** A page stays in memory until its phone has taken it, so one of very long texts ends early. */
-const PAGE_CHARACTERS = 1_000_000;
+const PAGE = { records: 1000, characters: 500_000 };
+const ROWS_AT_ONCE = PAGE.records / 8;
 
-const selectPage = statement((sql, page: Member & { after: number; upTo: number }) =>
+const selectRows = statement((sql, page: Member & { after: number; upTo: number }) =>
   sql
     .selectFrom("records")
     .selectAll()
@@ -20,21 +20,26 @@ const selectPage = statement((sql, page: Member & { after: number; upTo: number 
     .where("seq", "<=", page.upTo)
     .where((row) => row.or([row("audience_id", "is", null), row("audience_id", "=", page.userId)]))
     .orderBy("seq")
-    .limit(PULL_PAGE_SIZE + 1),
+    .limit(ROWS_AT_ONCE + 1),
 );
 
 export async function pullRecords(sql: Sql, member: Member, since?: string): Promise<PullReply> {
   const head = await headOf(sql, member.coupleId);
   const after = since ? await positionOf(sql, head, since) : 0;
-  const rows = await selectPage(sql, { after: after ?? 0, upTo: head.seq, ...member });
-  let characters = 0;
-  const page = rows
-    .slice(0, PULL_PAGE_SIZE)
-    .filter(({ fields }) => (characters += fields.length) <= PAGE_CHARACTERS);
-  const more = rows.length > page.length;
+  const records: PullReply["records"] = [];
+  let [position, characters, more] = [after ?? 0, 0, true];
+  while (more && records.length < PAGE.records && characters < PAGE.characters) {
+    const rows = await selectRows(sql, { after: position, upTo: head.seq, ...member });
+    more = rows.length > ROWS_AT_ONCE;
+    for (const row of rows.slice(0, ROWS_AT_ONCE)) {
+      records.push(presentRecord(fromRow(row), member.userId));
+      characters += row.fields.length;
+      position = row.seq!;
+    }
+  }
   return {
-    records: page.map((row) => presentRecord(fromRow(row), member.userId)),
-    cursor: cursorAt(head, more ? page.at(-1)!.seq! : head.seq),
+    records,
+    cursor: cursorAt(head, more ? position : head.seq),
     more,
     reset: after === null,
   };

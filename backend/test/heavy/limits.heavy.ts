@@ -81,7 +81,7 @@ test.each([
   expectWithinCap();
 });
 
-test("nine large uploads at once, beside searches, writes and the longest syncs", async () => {
+test("nine large uploads at once, beside searches, writes, pulls and the longest syncs", async () => {
   const { server, ana, send, expectWithinCap } = await watchedServer();
   const costliest = ["210 MP progressive JPEG", "136 MP interlaced PNG", "48 MP HEIC, 10 bits"];
   // The largest that still go two at a time.
@@ -100,12 +100,14 @@ test("nine large uploads at once, beside searches, writes and the longest syncs"
     expect((await ana.get("/places/search?q=porto")).body.places).not.toEqual([]);
     await createMemory(ana);
   }
+  const pull = async () => expect(outcome(await ana.get("/sync"))).toBe("200");
   const pushing = (bodyOf) => async () =>
     expect(await pushBytes(ana, bodyOf())).toHaveProperty("results");
   const [replies] = await Promise.all([
     Promise.all(photos.map((bytes) => send(padded(bytes)))).finally(() => (isUploading = false)),
     keepBusy(searchAndWrite),
     keepBusy(pushing(() => nested)),
+    ...Array.from({ length: 4 }, () => keepBusy(pull)),
     ...Array.from({ length: 7 }, () => keepBusy(pushing(() => longestPush(ana, placeId)))),
   ]);
   expect(replies.map(outcome)).toEqual(photos.map(() => "200"));
