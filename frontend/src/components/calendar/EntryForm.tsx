@@ -12,6 +12,7 @@ import { TextField } from "@/components/ui/TextField";
 import { ToggleRow } from "@/components/ui/ToggleRow";
 import { useDraft } from "@/hooks/useDraft";
 import { useSpace } from "@/hooks/useJournal";
+import { useLeave } from "@/hooks/useLeave";
 import { useSubmit } from "@/hooks/useSubmit";
 import { useToday } from "@/hooks/useToday";
 import { useWayBack } from "@/hooks/useWayBack";
@@ -37,6 +38,7 @@ export function EntryForm({ entry, day }: Props): ReactElement {
   const { today, zone } = useToday();
   const draft = useDraft<Partial<EntryValues>>(entryDraftKey(entry?.id), () => ({}));
   const submit = useSubmit();
+  const leave = useLeave();
   const goBack = useWayBack(
     entry ? `/entry/${entry.id}` : { pathname: "/calendar", params: { day } },
   );
@@ -63,14 +65,15 @@ export function EntryForm({ entry, day }: Props): ReactElement {
     const values = { title, span, placeId, isAppointment, reminderLeadMin };
     const startDay = await addEntry(space, values, zone);
     if (startDay === day) goBack();
-    else router.dismissTo({ pathname: "/calendar", params: { day: startDay } });
+    else leave(() => router.dismissTo({ pathname: "/calendar", params: { day: startDay } }));
   }
 
   const removal = entry && {
     label: "Delete entry",
     title: "Delete this entry?",
     message: "Its comments and reminders go with it, for both of you.",
-    onDelete: () => deleteEntry(space, entry).then(() => router.dismissTo("/calendar")),
+    onDelete: () =>
+      deleteEntry(space, entry).then(() => leave(() => router.dismissTo("/calendar"))),
   };
 
   return (

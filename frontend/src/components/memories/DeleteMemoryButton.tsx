@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { useConfirm } from "@/components/ui/ConfirmProvider";
 import { goBack } from "@/components/ui/ScreenHeader";
 import { useSpace } from "@/hooks/useJournal";
+import { useLeave } from "@/hooks/useLeave";
 import { useSubmit } from "@/hooks/useSubmit";
 import { deleteMemory } from "@/store/actions/memories";
 
@@ -16,6 +17,7 @@ export function DeleteMemoryButton({ memory }: Props): ReactElement {
   const space = useSpace();
   const confirm = useConfirm();
   const deleting = useSubmit();
+  const leave = useLeave();
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -23,7 +25,7 @@ export function DeleteMemoryButton({ memory }: Props): ReactElement {
       message: "Its photos and both your answers go with it, for both of you.",
       confirmLabel: "Delete",
     });
-    if (isSure && (await deleting.run(() => deleteMemory(space, memory)))) goBack();
+    if (isSure && (await deleting.run(() => deleteMemory(space, memory)))) leave(goBack);
   }
 
   return (

@@ -12,6 +12,7 @@ import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { useDraft } from "@/hooks/useDraft";
 import { useJournalState, useRecord, useSpace } from "@/hooks/useJournal";
+import { useLeave } from "@/hooks/useLeave";
 import { usePhotoPicking } from "@/hooks/usePhotoPicking";
 import { useSubmit } from "@/hooks/useSubmit";
 import { useWhereabouts } from "@/hooks/useWhereabouts";
@@ -42,6 +43,7 @@ export function HideNoteForm({ startPlaceId }: Props): ReactElement {
   const whereabouts = useWhereabouts();
   const picking = usePhotoPicking();
   const submit = useSubmit();
+  const leave = useLeave();
   const confirm = useConfirm();
   const scroll = useRef<ScrollView>(null);
   const bodyField = useRef<TextInput>(null);
@@ -55,7 +57,7 @@ export function HideNoteForm({ startPlaceId }: Props): ReactElement {
     const isHidden = await submit.run(async () => {
       const id = await hideNote(space, draft.value, { here: whereabouts.fix, draftKey });
       feelSuccess();
-      router.replace(`/note/${id}`);
+      leave(() => router.replace(`/note/${id}`));
     });
     if (!isHidden) scroll.current?.scrollTo({ y: 0, animated: false });
   }

@@ -7,6 +7,7 @@ import { UploadFailure } from "@/components/photos/UploadFailure";
 import { goBack } from "@/components/ui/ScreenHeader";
 import { Txt } from "@/components/ui/Txt";
 import { useJournalState } from "@/hooks/useJournal";
+import { useLeave } from "@/hooks/useLeave";
 import { selectNoteStage, type NoteStage } from "@/store/view/notes";
 import { selectPartnerName } from "@/store/view/people";
 import { space } from "@/theme/tokens";
@@ -32,6 +33,7 @@ const MEANINGS: Record<NoteStage, (partner: string) => string> = {
 export function OwnNote({ note }: Props): ReactElement {
   const stage = useJournalState((state) => selectNoteStage(state, note));
   const partner = useJournalState(selectPartnerName);
+  const leave = useLeave();
   return (
     <>
       <EnvelopeScene state={stage === "opened" ? "open" : "sealed"} />
@@ -44,7 +46,7 @@ export function OwnNote({ note }: Props): ReactElement {
       {note.photoId ? <UploadFailure photoId={note.photoId} /> : null}
       <Letter note={stage === "photoElsewhere" ? { ...note, photoId: null } : note} />
       {stage !== "opened" && stage !== "deleting" && (
-        <DeleteNoteButton note={note} onDeleted={goBack} />
+        <DeleteNoteButton note={note} onDeleted={() => leave(goBack)} />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Txt } from "@/components/ui/Txt";
+import { useCloseWhenCovered } from "@/hooks/useCloseWhenCovered";
 import { colors, radius, space } from "@/theme/tokens";
 
 import { PhotoView } from "./PhotoView";
@@ -21,6 +22,7 @@ export function PhotoViewer({ photoIds, startAt, onClose }: Props): ReactElement
   const last = photoIds.length - 1;
   // The author may remove photos while the partner looks at them.
   const index = Math.max(0, Math.min(page, last));
+  useCloseWhenCovered(onClose);
 
   function turnTo(next: number): void {
     setPage(next);
