@@ -42,3 +42,10 @@ test("a browser that blocks notifications is told so, until they are allowed", a
   await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
   await expect(shown(page, /blocks notifications/)).toHaveCount(0);
 });
+
+test("a mouse's click at the very edge of a wide row opens it", async ({ couple, openPhone }) => {
+  const page = await openPhone(couple.ana, { hasTouch: false });
+  await tab(page, "Settings").click();
+  await button(page, /Special days/).click({ position: { x: 3, y: 28 }, delay: 80 });
+  await expect(page).toHaveURL("/special-days");
+});

@@ -35,12 +35,13 @@ export function Press({ onPress, role = "button", disabled, ...rest }: PressProp
 }
 
 // react-native-web's styles have no `:active`. Only the release is eased, since an animation needs
-// a layer of its own, and making one would hold up the tap's answer.
+// a layer of its own, and making one would hold up the tap's answer. Nothing shrinks under a mouse,
+// whose click near an edge would then end outside the control.
 document.head.appendChild(document.createElement("style")).textContent = `
   [data-press] { touch-action: manipulation; -webkit-tap-highlight-color: transparent; }
   [data-press]:not([aria-disabled]) { cursor: pointer; }
   [data-press]:not([aria-disabled]):active { opacity: ${motion.pressedOpacity}; }
-  @media (prefers-reduced-motion: no-preference) {
+  @media (prefers-reduced-motion: no-preference) and (pointer: coarse) {
     [data-press] { transition: scale ${motion.releaseMs}ms ease-out; }
     [data-press]:not([aria-disabled]):active { scale: ${motion.pressedScale}; transition: none; }
   }`;
