@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { button, expect, tab, test } from "./support/fixtures";
+import { doubleText } from "./support/largeText";
 
 // Lisbon is an hour ahead of UTC in May.
 const at = (day: number, time: string) => new Date(`2031-05-${day}T${time}:00+01:00`);
@@ -209,4 +210,12 @@ test("weeks start, and days are named, as the locale has it", async ({ couple, o
       .evaluateAll((days) => days.map((day) => day.getBoundingClientRect().top));
     expect(tops.filter((top) => top === tops[15])).toHaveLength(7);
   }
+});
+
+test("Today stays in view on a small phone with doubled text", async ({ couple, openPhone }) => {
+  const page = await openPhone(couple.ana, { viewport: { width: 320, height: 568 } });
+  await tab(page, "Calendar").click();
+  await button(page, "Next month").click();
+  await doubleText(page);
+  await expect(button(page, "Today")).toBeInViewport({ ratio: 1 });
 });

@@ -29,7 +29,7 @@ export function ScreenHeader({ title, back, onBack = goBack, action }: Props): R
   if (!back) {
     return (
       <View style={[styles.row, styles.large]}>
-        <Txt variant="title" heading={1} style={styles.title}>
+        <Txt variant="title" heading={1} style={styles.largeTitle}>
           {title}
         </Txt>
         {action}
@@ -61,10 +61,13 @@ export function ScreenHeader({ title, back, onBack = goBack, action }: Props): R
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.sm, padding: space.sm },
   large: {
+    // With large text, the action may not fit beside the title.
+    flexWrap: "wrap",
     minHeight: size.target + space.xxl,
     paddingHorizontal: space.gutter,
     paddingTop: space.lg,
   },
+  largeTitle: { flexGrow: 1, flexShrink: 1 },
   title: { flex: 1 },
   action: { minWidth: size.target, flexDirection: "row", justifyContent: "flex-end" },
 });
