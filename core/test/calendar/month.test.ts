@@ -2,8 +2,8 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { columnOf, daysOfMonth } from "../../src/calendar/month";
-import { monthStart } from "../../src/time";
 import { inComingOrder } from "../../src/calendar/specialDays";
+import { monthStart } from "../../src/time";
 import { entry, wallByIntl, yearly, ZONES } from "./support";
 
 const month = (date, zone, entries, occasions = []) =>
