@@ -10,7 +10,18 @@ const SWEEP_EVERY_BYTES = 2_000_000;
 let unsweptBytes = 0;
 
 /** Holds the server up for some tens of milliseconds. */
-export const collectGarbage = (): void => gc();
+const collectGarbage = (): void => gc();
+
+const COLLECT_EVERY_BYTES = 1_000_000;
+let uncollectedBytes = 0;
+
+/** Call once a body of this length has been answered. */
+export function collectAfterParsing(bytes: number): void {
+  uncollectedBytes += bytes;
+  if (uncollectedBytes < COLLECT_EVERY_BYTES) return;
+  uncollectedBytes = 0;
+  collectGarbage();
+}
 
 const LEAN = { growthBytes: 24_000_000, lookEveryMs: 20 };
 

@@ -1,79 +1,86 @@
-/// <reference lib="es2024.arraybuffer" />
+import { randomUUID } from "node:crypto";
+import { open, unlink, writeFile, type FileHandle } from "node:fs/promises";
 import type { IncomingMessage } from "node:http";
-import { Readable } from "node:stream";
+import path from "node:path";
+import type { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import type { FastifyRequest, RouteShorthandOptions } from "fastify";
-import pLimit from "p-limit";
 
-import { collectGarbage, sweptAlong } from "../garbage";
+import { collectAfterParsing, sweptAlong } from "../garbage";
 import { whenThereIsRoom } from "../turns";
 import { Refusal } from "./refusal";
 
 /** Up to this a body never waits. */
 export const SHORT_BODY_BYTES = 128 * 1024;
-export const LONG_BODIES_AT_ONCE = 2;
 /** Measured: the most memory that one byte of JSON takes while it is parsed. */
 const PARSED_BYTES_EACH = 70;
-/** A slower sender loses its connection, but only while another waits for its place. */
-const SLOWEST = { bytes: 32 * 1024, inMs: 4000 };
 
-/** Those beyond it are not read, which leaves their bytes with their senders. */
-const receiving = pLimit(LONG_BODIES_AT_ONCE);
+const arrivals = new WeakMap<FastifyRequest, number>();
 
-/** Reads a body into `memory`, to its end or as far as that can grow. */
-async function receive(body: IncomingMessage, memory: ArrayBuffer): Promise<void> {
-  let lengthBefore = 0;
-  const pace = setInterval(() => {
-    const isSlow = memory.byteLength - lengthBefore < SLOWEST.bytes;
-    if (isSlow && receiving.pendingCount > 0) body.destroy();
-    lengthBefore = memory.byteLength;
-  }, SLOWEST.inMs);
+/** For a route's handler: when its request arrived, however long the body then waited. */
+export const arrivalOf = (request: FastifyRequest): number => arrivals.get(request) ?? Date.now();
+
+/** A body to its end, or until it is long enough for Fastify to refuse. */
+async function* chunksOf(body: IncomingMessage, limit: number): AsyncGenerator<Buffer> {
+  let length = 0;
   try {
     for await (const chunk of sweptAlong(body.iterator({ destroyOnReturn: false }))) {
-      const at = memory.byteLength;
-      memory.resize(Math.min(at + chunk.length, memory.maxByteLength));
-      chunk.copy(Buffer.from(memory, at, memory.byteLength - at));
-      if (memory.byteLength === memory.maxByteLength) break;
+      yield chunk;
+      if ((length += chunk.length) > limit) return;
     }
   } catch {
     throw new Refusal("invalid", "The request was cut off.");
   } finally {
-    clearInterval(pace);
     body.resume();
   }
 }
 
+/** The file loses its name before it holds a byte, so not even a crash leaves private text in it. */
+async function withNamelessFile(
+  dir: string,
+  work: (file: FileHandle) => Promise<void>,
+): Promise<void> {
+  const name = path.join(dir, `body-${randomUUID()}`);
+  const file = await open(name, "wx+", 0o600);
+  try {
+    await unlink(name);
+    await work(file);
+  } finally {
+    await file.close();
+  }
+}
+
 /**
- * The options of a route whose JSON may be as long as `bodyLimit`. Long bodies arrive a few at a
- * time, and each is parsed and answered only once there is room beside the photos.
+ * The options of a route whose JSON may be as long as `bodyLimit`. A long body is received on the
+ * disk, in `dir`, so a slow sender holds up nobody. It is parsed once there is room beside the photos.
  */
 export function longBodies(
   bodyLimit: number,
+  dir: string,
 ): Pick<RouteShorthandOptions, "bodyLimit" | "preParsing" | "onSend"> {
   const onAnswer = new WeakMap<FastifyRequest, () => void>();
 
-  async function takeTurn(request: FastifyRequest, parse: (body: Readable) => void): Promise<void> {
-    // With one byte too many, for Fastify to refuse. Shrinking it gives its memory back at once.
-    const memory = new ArrayBuffer(0, { maxByteLength: bodyLimit + 1 });
+  async function takeTurn(
+    request: FastifyRequest,
+    file: FileHandle,
+    parse: (body: Readable) => void,
+  ): Promise<void> {
+    await writeFile(file, chunksOf(request.raw, bodyLimit));
+    const { size } = await file.stat();
     const answer = (): Promise<void> =>
       new Promise((answered) => {
         onAnswer.set(request, answered);
-        parse(Readable.from(Buffer.from(memory, 0, memory.byteLength)));
+        parse(file.createReadStream({ start: 0, autoClose: false }));
       });
-    try {
-      await receive(request.raw, memory);
-      // Only one that came without its length can be short.
-      if (memory.byteLength <= SHORT_BODY_BYTES) return await answer();
-      await whenThereIsRoom(memory.byteLength * PARSED_BYTES_EACH, async () => {
-        await answer();
-        request.body = undefined;
-        await nextTurn();
-        collectGarbage();
-      });
-    } finally {
-      memory.resize(0);
-    }
+    // Only one that came without its length can be short.
+    if (size <= SHORT_BODY_BYTES) return answer();
+    await whenThereIsRoom(size * PARSED_BYTES_EACH, async () => {
+      await answer();
+      request.body = undefined;
+      await nextTurn();
+      collectAfterParsing(size);
+    });
   }
 
   return {
@@ -82,7 +89,10 @@ export function longBodies(
       const length = Number(request.headers["content-length"]);
       // Fastify refuses a length past the limit unread.
       if (length <= SHORT_BODY_BYTES || length > bodyLimit) return done(null, body);
-      receiving(takeTurn, request, (received) => done(null, received)).catch(done);
+      arrivals.set(request, Date.now());
+      withNamelessFile(dir, (file) =>
+        takeTurn(request, file, (received) => done(null, received)),
+      ).catch(done);
     },
     onSend(request, _reply, _payload, done) {
       onAnswer.get(request)?.();

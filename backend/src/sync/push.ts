@@ -129,9 +129,10 @@ export async function pushChanges(
   { db, photoFolder }: Services,
   member: Member,
   { coupleId, sentAt, changes }: Push,
+  arrival: number,
 ): Promise<ChangeResult[]> {
   if (coupleId !== member.coupleId) throw notPaired();
-  const delivery = { member, changes, sentAt: Date.parse(sentAt), arrival: Date.now() };
+  const delivery = { member, changes, sentAt: Date.parse(sentAt), arrival };
   // Another couple, under its own lock, may have just taken one of these ids. A second try sees it.
   const { results, tx } = await deliver(db, delivery).catch((error: unknown) =>
     isWriteConflict(error) ? deliver(db, delivery) : Promise.reject(error),

@@ -6,7 +6,7 @@ import { z } from "zod";
 
 import type { Api } from "../http/api";
 import { memberOf } from "../http/auth";
-import { longBodies } from "../http/longBodies";
+import { arrivalOf, longBodies } from "../http/longBodies";
 import { notPaired, Refusal } from "../http/refusal";
 import type { Services } from "../services";
 import { pullRecords } from "./pull";
@@ -37,12 +37,12 @@ export async function syncRoutes(app: Api, services: Services): Promise<void> {
   app.post(
     "/sync",
     {
-      ...longBodies(SYNC_LIMITS.bytes),
+      ...longBodies(SYNC_LIMITS.bytes, services.config.dataDir),
       preValidation: refuseLongQueues,
       schema: { body: pushSchema },
     },
     async (request): Promise<PushReply> => ({
-      results: await pushChanges(services, memberOf(request), request.body),
+      results: await pushChanges(services, memberOf(request), request.body, arrivalOf(request)),
     }),
   );
 }
