@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   large: {
     // With large text, the action may not fit beside the title.
     flexWrap: "wrap",
+    alignContent: "center",
     minHeight: size.target + space.xxl,
     paddingHorizontal: space.gutter,
     paddingTop: space.lg,
