@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -20,11 +20,6 @@ export function SpringyPressable({ style, ...rest }: PressProps): ReactElement {
     opacity: 1 - depth.get() * (1 - motion.pressedOpacity),
     transform: [{ scale: 1 - depth.get() * shrink }],
   }));
-
-  // Hiding stops the spring midway, which would leave the control pressed when it shows again.
-  useEffect(() => {
-    depth.set(0);
-  }, [depth]);
 
   return (
     <AnimatedPressable
