@@ -1,5 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import { useState } from "react";
 import { BackHandler, Modal, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -27,7 +29,8 @@ const renderFramed = (content) =>
     </SafeAreaProvider>,
   );
 
-afterEach(() => jest.restoreAllMocks());
+// `renderRouter` turns on fake timers.
+afterEach(() => void jest.restoreAllMocks().useRealTimers());
 
 test("a field counts code points and keeps text past its limit", () => {
   render(<TextField label="Title" value="💌💌💌💌💌" limit={4} />);
@@ -110,11 +113,21 @@ test("a question is confirmed by its button and declined by the back button", as
 test("the back button closes a sheet and leaves its screen in place", () => {
   const listen = jest.spyOn(BackHandler, "addEventListener");
   const onClose = jest.fn();
-  renderFramed(
-    <Sheet open title="Choose a place" onClose={onClose}>
-      <Txt>Café Brisa</Txt>
-    </Sheet>,
-  );
+  function Route() {
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <AppFrame>
+        <Button label="Open" onPress={() => setIsOpen(true)} />
+        {isOpen && (
+          <Sheet title="Choose a place" onClose={onClose}>
+            <Txt>Café Brisa</Txt>
+          </Sheet>
+        )}
+      </AppFrame>
+    );
+  }
+  renderRouter({ index: Route });
+  fireEvent.press(screen.getByRole("button", { name: "Open" }));
 
   expect(screen.getByText("Café Brisa")).toBeOnTheScreen();
   expect(listen.mock.lastCall[1]()).toBe(true);

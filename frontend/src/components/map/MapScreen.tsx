@@ -1,4 +1,4 @@
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { PlaceSheet } from "@/components/places/PlaceSheet";
@@ -11,9 +11,6 @@ import { SameSpotSheet } from "./SameSpotSheet";
 export function MapScreen(): ReactElement {
   const [opened, setOpened] = useState<Pin[]>([]);
   const close = (): void => setOpened([]);
-
-  // Sheets are drawn above every screen, so one must not outlast its own.
-  if (!useIsFocused() && opened.length > 0) close();
 
   const open = useSteadyCallback((chosen: Pin[]) => {
     const [first] = chosen;

@@ -12,7 +12,7 @@ type Props = { pins: readonly Pin[]; onChoose: (pin: Pin) => void; onClose: () =
 
 export function SameSpotSheet({ pins, onChoose, onClose }: Props): ReactElement {
   return (
-    <Sheet open title="At this spot" closeLabel="Close" onClose={onClose}>
+    <Sheet title="At this spot" closeLabel="Close" onClose={onClose}>
       <FirstFew items={pins} count={8}>
         {(pin) => (
           <ListRow

@@ -9,7 +9,6 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { Txt } from "@/components/ui/Txt";
-import { useCloseWhenCovered } from "@/hooks/useCloseWhenCovered";
 import { useJournalState } from "@/hooks/useJournal";
 import { selectTable } from "@/store/view/tables";
 import { categoryColors } from "@/theme/tokens";
@@ -44,10 +43,9 @@ export function PlaceChoiceSheet({
       : nearestFirst(saved, origin);
   }, [table, query, origin]);
   const shown = useDeferredValue(MAX_SEARCH_RESULTS, FIRST_ROWS);
-  useCloseWhenCovered(onClose);
 
   return (
-    <Sheet open title="Your places" onClose={onClose}>
+    <Sheet title="Your places" onClose={onClose}>
       {table.size > 0 && (
         <TextField
           label="Search by name"

@@ -11,7 +11,7 @@ type Props = { placeId: string; onClose: () => void };
 export function PlaceSheet({ placeId, onClose }: Props): ReactElement {
   const place = useRecord("place", placeId);
   return (
-    <Sheet open title="Place" closeLabel="Close" onClose={onClose}>
+    <Sheet title="Place" closeLabel="Close" onClose={onClose}>
       {place ? (
         <PlaceDetail place={place} onDeleted={onClose} />
       ) : (

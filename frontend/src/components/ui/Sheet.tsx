@@ -10,24 +10,16 @@ import { SheetLayer } from "./SheetLayer";
 import { Txt } from "./Txt";
 
 type Props = {
-  open: boolean;
   title: string;
-  /** Must set `open` to false: a swipe has already moved the sheet away. */
+  /** Must unmount the sheet: a swipe has already moved the sheet away. */
   onClose: () => void;
   closeLabel?: string;
   /** Drawn at a phone's root: it sees the store and `useConfirm`, but not its route's context. */
   children: ReactNode;
 };
 
-export function Sheet({
-  open,
-  title,
-  onClose,
-  closeLabel = "Cancel",
-  children,
-}: Props): ReactElement | null {
+export function Sheet({ title, onClose, closeLabel = "Cancel", children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  if (!open) return null;
 
   return (
     <SheetLayer label={title} onDismiss={onClose}>

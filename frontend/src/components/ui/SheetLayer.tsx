@@ -10,6 +10,7 @@ import {
   View,
 } from "react-native";
 
+import { useCloseWhenCovered } from "@/hooks/useCloseWhenCovered";
 import { colors, size } from "@/theme/tokens";
 
 type Props = { label: string; onDismiss: () => void; children: ReactNode };
@@ -17,8 +18,10 @@ type Props = { label: string; onDismiss: () => void; children: ReactNode };
 // react-native-web takes `role` from a modal under another one, but leaves its `aria-modal`.
 const STAYS_A_DIALOG = { accessibilityRole: "dialog" } as object;
 
-/** Dims the app behind a sheet, and dismisses on a tap outside, the back button or Escape. */
+/** Dims the app behind a sheet. It dismisses on a tap outside, Back, Escape or a move elsewhere. */
 export function SheetLayer({ label, onDismiss, children }: Props): ReactElement {
+  useCloseWhenCovered(onDismiss);
+
   useEffect(() => {
     if (Platform.OS === "web") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -31,7 +34,9 @@ export function SheetLayer({ label, onDismiss, children }: Props): ReactElement 
   // react-native-web's modal is clear until its effect redraws it, which would cost a frame.
   // React takes that redraw along with this one, before the first paint.
   const [, redraw] = useReducer(() => true, false);
-  useLayoutEffect(() => redraw(), []);
+  useLayoutEffect(() => {
+    if (Platform.OS === "web") redraw();
+  }, []);
 
   const content = (
     <View style={styles.column}>
